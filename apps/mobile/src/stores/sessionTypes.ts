@@ -1,12 +1,7 @@
-import type { CompletedSearch, RankedResult, SearchErrorKind } from '../search/types';
-import type { Coverage } from '../services/apiTypes';
+import type { RankedResult, SearchOutcome } from '../search/types';
 
 /** A state in which the session waits for the user. */
-export type SettledSession =
-  | { status: 'idle' }
-  | { status: 'results'; search: CompletedSearch; results: RankedResult[] }
-  | { status: 'empty'; search: CompletedSearch; coverage: Coverage | null }
-  | { status: 'error'; errorKind: SearchErrorKind; transcript: string | null };
+export type SettledSession = { status: 'idle' } | SearchOutcome;
 
 /** `previous` stays on screen while the microphone is open, and returns if no search follows. */
 export type VoiceInputSession = {
@@ -15,9 +10,19 @@ export type VoiceInputSession = {
   previous: SettledSession;
 };
 
-export type PendingSession = { status: 'interpreting' | 'searching'; transcript: string };
+/** `previous` returns if the search is cancelled. */
+export type PendingSession = {
+  status: 'interpreting' | 'searching';
+  transcript: string;
+  previous: SettledSession;
+};
 
 export type SearchSession = SettledSession | VoiceInputSession | PendingSession;
+
+export interface SessionState {
+  session: SearchSession;
+  isSpeaking: boolean;
+}
 
 /** What the stores ask of the screens. The navigation layer implements it. */
 export interface Presenter {
@@ -29,4 +34,17 @@ export interface Presenter {
   /** Returns from Detail or Settings to a screen that has the waveform. */
   showVoiceInput(): void;
   showToast(message: string): void;
+}
+
+export function isVoiceInputSession(session: SearchSession): session is VoiceInputSession {
+  return session.status === 'listening' || session.status === 'transcribing';
+}
+
+export function isPendingSession(session: SearchSession): session is PendingSession {
+  return session.status === 'interpreting' || session.status === 'searching';
+}
+
+/** Returns `session` if it is settled, else the settled state that preceded it. */
+export function getSettledSession(session: SearchSession): SettledSession {
+  return 'previous' in session ? session.previous : session;
 }
