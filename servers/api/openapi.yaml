@@ -5,7 +5,8 @@ info:
   description: >-
     Interprets spoken restaurant requests and searches the imported restaurants.
     The server stores and logs no transcript, coordinate or IP address of a diner.
-    Errors are RFC 9457 problem details.
+    Errors are RFC 9457 problem details. An invalid or unknown parameter gives 400, a body over
+    256 KiB gives 413, too many requests give 429, and an unavailable database gives 503.
 tags:
   - name: search
     description: The routes that the app calls. They need no account.
@@ -51,6 +52,7 @@ paths:
           schema: { type: number, format: double, minimum: 0.05, maximum: 50, example: 5 }
         - name: text
           in: query
+          allowEmptyValue: true
           description: The intent's `cuisine` and `keywords` joined by spaces, or a raw transcript.
           schema: { type: string, maxLength: 500, example: ramen }
         - name: openNow
@@ -237,7 +239,7 @@ components:
       type: string
       description: >-
         A day, a time, or both, local to the place: `sunday 07:00`. A day alone means at any time of
-        that day. A time alone means its next occurrence.
+        that day, and `today` the rest of today. A time alone means its next occurrence.
       pattern: '^((today|tomorrow|monday|tuesday|wednesday|thursday|friday|saturday|sunday)( ([01][0-9]|2[0-3]):[0-5][0-9])?|([01][0-9]|2[0-3]):[0-5][0-9])$'
 
     TermList:

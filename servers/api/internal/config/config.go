@@ -29,9 +29,14 @@ type Server struct {
 	RateLimitPerMinute int      `env:"RATE_LIMIT_PER_MINUTE" envDefault:"1200"`
 	TrustedProxies     []string `env:"TRUSTED_PROXIES"`
 	AllowedOrigins     []string `env:"CORS_ALLOWED_ORIGINS"`
-	ModelBaseURL       string   `env:"MODEL_BASE_URL"`
-	ModelName          string   `env:"MODEL_NAME"`
-	ModelAPIKey        string   `env:"MODEL_API_KEY"`
+	Model              Model
+}
+
+// Model holds the settings of the language model. BaseURL is empty when no model is configured.
+type Model struct {
+	BaseURL string `env:"MODEL_BASE_URL"`
+	Name    string `env:"MODEL_NAME"`
+	APIKey  string `env:"MODEL_API_KEY"`
 }
 
 // GetDatabaseURL returns DATABASE_URL, or the URL of a local database when it is unset.
@@ -98,16 +103,16 @@ func (s Server) validateOrigins() error {
 
 // validateModel omits the value of MODEL_BASE_URL from its errors, because a URL can hold a password.
 func (s Server) validateModel() error {
-	if s.ModelBaseURL == "" {
-		if s.ModelName != "" || s.ModelAPIKey != "" {
+	if s.Model.BaseURL == "" {
+		if s.Model.Name != "" || s.Model.APIKey != "" {
 			return errors.New("MODEL_BASE_URL is required when MODEL_NAME or MODEL_API_KEY is set")
 		}
 		return nil
 	}
-	if _, ok := parseHTTPURL(s.ModelBaseURL); !ok || !strings.HasSuffix(s.ModelBaseURL, "/v1") {
+	if _, ok := parseHTTPURL(s.Model.BaseURL); !ok || !strings.HasSuffix(s.Model.BaseURL, "/v1") {
 		return errors.New("MODEL_BASE_URL must be an HTTP URL that ends in /v1, as in http://localhost:11434/v1")
 	}
-	if s.ModelName == "" {
+	if s.Model.Name == "" {
 		return errors.New("MODEL_NAME is required when MODEL_BASE_URL is set")
 	}
 	return nil

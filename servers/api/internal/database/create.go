@@ -22,23 +22,27 @@ func Drop(ctx context.Context, databaseURL string) error {
 
 // executeMaintenance executes statementFormat, whose %s is the database that databaseURL names.
 func executeMaintenance(ctx context.Context, databaseURL, statementFormat string) error {
-	connectionConfig, err := parseURL(databaseURL)
+	target, err := parseURL(databaseURL)
 	if err != nil {
 		return err
 	}
-	quotedName := pgx.Identifier{connectionConfig.Database}.Sanitize()
-	connectionConfig.Database = maintenanceDatabase
-	connection, err := pgx.ConnectConfig(ctx, connectionConfig)
+	maintenanceConfig := target.Copy()
+	maintenanceConfig.Database = maintenanceDatabase
+	connection, err := pgx.ConnectConfig(ctx, maintenanceConfig)
 	if err != nil {
-		return explainConnectionError(connectionConfig, err)
+		return explainConnectionError(maintenanceConfig, err)
 	}
 	defer connection.Close(ctx)
 
-	_, err = connection.Exec(ctx, fmt.Sprintf(statementFormat, quotedName))
-	if GetSQLState(err) == stateInsufficientPrivilege {
-		return fmt.Errorf(
-			"role %s lacks the CREATEDB privilege, which database %s needs. As a superuser, run `ALTER ROLE %[1]s CREATEDB`, or put another role in DATABASE_URL.\nCause: %[3]w",
-			pgx.Identifier{connectionConfig.User}.Sanitize(), quotedName, err)
+	_, err = connection.Exec(ctx, fmt.Sprintf(statementFormat, pgx.Identifier{target.Database}.Sanitize()))
+	return explainMaintenanceError(target, err)
+}
+
+func explainMaintenanceError(target *pgx.ConnConfig, err error) error {
+	if GetSQLState(err) != stateInsufficientPrivilege {
+		return err
 	}
-	return err
+	return fmt.Errorf(
+		"role %s may not create database %q. As a superuser, run `ALTER ROLE %[1]s CREATEDB`, or put another role in DATABASE_URL.\nCause: %[3]w",
+		pgx.Identifier{target.User}.Sanitize(), target.Database, err)
 }

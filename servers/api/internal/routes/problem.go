@@ -1,0 +1,74 @@
+package routes
+
+import (
+	"errors"
+	"fmt"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"saybite/internal/api"
+	"saybite/internal/database"
+)
+
+// statusClientClosedRequest is the conventional log status of a request that the client aborted.
+const statusClientClosedRequest = 499
+
+// problemKind pairs an HTTP status with the stable code that clients can compare.
+type problemKind struct {
+	status int
+	code   string
+}
+
+var (
+	problemInvalidRequest      = problemKind{http.StatusBadRequest, "invalid_request"}
+	problemNotFound            = problemKind{http.StatusNotFound, "not_found"}
+	problemMethodNotAllowed    = problemKind{http.StatusMethodNotAllowed, "method_not_allowed"}
+	problemBodyTooLarge        = problemKind{http.StatusRequestEntityTooLarge, "body_too_large"}
+	problemRateLimited         = problemKind{http.StatusTooManyRequests, "rate_limited"}
+	problemInternalError       = problemKind{http.StatusInternalServerError, "internal_error"}
+	problemDatabaseUnavailable = problemKind{http.StatusServiceUnavailable, "database_unavailable"}
+)
+
+// abortWithProblem responds with RFC 9457 problem details, unless a response has already started.
+func abortWithProblem(c *gin.Context, kind problemKind, detail string) {
+	c.Abort()
+	if c.Writer.Written() {
+		return
+	}
+	c.Header("Content-Type", "application/problem+json")
+	c.JSON(kind.status, api.Problem{
+		Title:  http.StatusText(kind.status),
+		Status: kind.status,
+		Code:   kind.code,
+		Detail: detail,
+	})
+}
+
+// abortWithRequestError refuses an invalid request. The client receives the text of err.
+func abortWithRequestError(c *gin.Context, err error) {
+	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
+		abortWithProblem(c, problemBodyTooLarge, fmt.Sprintf("body: maximum size is %d bytes", sizeError.Limit))
+		return
+	}
+	abortWithProblem(c, problemInvalidRequest, err.Error())
+}
+
+// abortWithHandlerError reports a failed operation without revealing its cause to the client.
+func abortWithHandlerError(c *gin.Context, err error) {
+	c.Set(handlerErrorKey{}, err)
+	switch {
+	case errors.Is(err, errIncompletePosition):
+		abortWithRequestError(c, err)
+	case c.Request.Context().Err() != nil:
+		c.AbortWithStatus(statusClientClosedRequest)
+	case database.IsUnavailable(err):
+		abortWithProblem(c, problemDatabaseUnavailable, "The database is unavailable. Retry the request.")
+	default:
+		abortWithInternalError(c)
+	}
+}
+
+func abortWithInternalError(c *gin.Context) {
+	abortWithProblem(c, problemInternalError, "The server failed to process the request.")
+}
