@@ -1,0 +1,70 @@
+package formats
+
+import (
+	"cmp"
+	"regexp"
+	"slices"
+	"strings"
+)
+
+// streetFirstCountries write the house number after the street.
+var streetFirstCountries = strings.Fields("AR AT BE BR CH CL CZ DE DK EE ES FI GR HR HU IS IT LT LV MX NL NO PL PT RO RU SE SI SK TR UA")
+
+// usLocalityPattern matches the end of "12 Oak St, Portland, ME 04101, USA".
+var usLocalityPattern = regexp.MustCompile(`^(.+), ([^,]+), ([A-Z]{2})(?:,? (\d{5})(?:-\d{4})?)?(?:, (?:USA?|United States))?$`)
+
+// completeAddress derives StreetLine from HouseNumber and Street, or those two from StreetLine.
+func completeAddress(address Address) Address {
+	if address.StreetLine == "" && address.Street != "" {
+		parts := []string{address.HouseNumber, address.Street}
+		if slices.Contains(streetFirstCountries, address.Country) {
+			slices.Reverse(parts)
+		}
+		address.StreetLine = strings.TrimSpace(strings.Join(parts, " "))
+	}
+	if address.Street == "" && address.StreetLine != "" {
+		address = extractLocality(address)
+		firstPart, _, _ := strings.Cut(address.StreetLine, ",")
+		address.HouseNumber, address.Street = splitHouseNumber(firstPart)
+	}
+	return address
+}
+
+// extractLocality moves the city, state and postcode of a full address out of StreetLine.
+func extractLocality(address Address) Address {
+	if !strings.Contains(address.StreetLine, ",") {
+		return address
+	}
+	if match := usLocalityPattern.FindStringSubmatch(address.StreetLine); match != nil {
+		address.StreetLine = match[1]
+		address.City = cmp.Or(address.City, match[2])
+		address.State = cmp.Or(address.State, match[3])
+		address.Postcode = cmp.Or(address.Postcode, match[4])
+		return address
+	}
+	parts := strings.Split(address.StreetLine, ",")
+	for index := 1; index < len(parts) && address.City != ""; index++ {
+		if strings.HasSuffix(parts[index], address.City) {
+			address.StreetLine = strings.Join(parts[:index], ",")
+			break
+		}
+	}
+	return address
+}
+
+// splitHouseNumber separates the number of "12 Oak St" or "Hauptstraße 12", but not of "5th Ave".
+func splitHouseNumber(streetLine string) (houseNumber, street string) {
+	if firstWord, remainder, hasSpace := strings.Cut(streetLine, " "); hasSpace && isHouseNumber(firstWord) {
+		return firstWord, remainder
+	}
+	if index := strings.LastIndexByte(streetLine, ' '); index >= 0 && isHouseNumber(streetLine[index+1:]) {
+		return streetLine[index+1:], streetLine[:index]
+	}
+	return "", streetLine
+}
+
+// isHouseNumber matches "12", "12B" and "61-09".
+func isHouseNumber(word string) bool {
+	suffix := strings.TrimLeft(word, "0123456789-/")
+	return len(suffix) <= 1 && strings.ContainsAny(word, "0123456789")
+}

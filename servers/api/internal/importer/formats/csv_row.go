@@ -1,0 +1,212 @@
+package formats
+
+import (
+	"slices"
+	"strings"
+	"time"
+	// Time zone names must validate on a host without a zone database.
+	_ "time/tzdata"
+
+	"saybite/internal/api"
+)
+
+// nullMarkers are what people and exporters write for an unknown value.
+var nullMarkers = []string{"-", "--", "–", "—", "?", "n/a", "na", "#n/a", "nan", "null", "none", "unknown", `\N`}
+
+// amenitiesByKey maps the normalizeKey form of each amenity, and of its usual synonyms.
+var amenitiesByKey = buildAmenitiesByKey()
+
+func buildAmenitiesByKey() map[string]api.Amenity {
+	amenities := map[string]api.Amenity{
+		"drivethru":            api.AmenityDriveThrough,
+		"patio":                api.AmenityOutdoorSeating,
+		"takeout":              api.AmenityTakeaway,
+		"wheelchairaccessible": api.AmenityWheelchair,
+	}
+	for _, rule := range amenityRules {
+		amenities[normalizeKey(string(rule.amenity))] = rule.amenity
+	}
+	return amenities
+}
+
+// rowConverter converts the rows of one CSV file to records.
+type rowConverter struct {
+	header *csvHeader
+	output *emitter
+	cells  []string
+	// validTimeZones caches time.LoadLocation, which reads the zone database on every call.
+	validTimeZones map[string]bool
+}
+
+func newRowConverter(header *csvHeader, output *emitter) *rowConverter {
+	return &rowConverter{header: header, output: output, validTimeZones: map[string]bool{}}
+}
+
+func (c *rowConverter) convertRow(cells []string) (Record, *rejection) {
+	c.cells = cells
+	// A name such as "Nan" is not a null marker.
+	record := Record{Name: cleanText(c.getCell(c.header.cellIndexes[columnName][0]))}
+	if record.Name == "" {
+		return Record{}, &rejection{cause: CauseMissingName}
+	}
+	var reason *rejection
+	if record.Lat, record.Lng, reason = c.parseCoordinates(); reason != nil {
+		return Record{}, reason
+	}
+	if reason = c.parseNumbers(&record); reason != nil {
+		return Record{}, reason
+	}
+	if record.TimeZone, reason = c.parseTimeZone(); reason != nil {
+		return Record{}, reason
+	}
+	if record.Hours, reason = c.output.parseHours(c.getValue(columnOpeningHours)); reason != nil {
+		return Record{}, reason
+	}
+	record.SourceID = c.getText(columnID)
+	record.Address = c.parseAddress()
+	record.Types = parseTypes(c.getValue(columnTypes))
+	record.Dietary = c.parseDiets()
+	record.Amenities, record.AbsentAmenities = c.parseAmenities()
+	record.Phone = c.output.parseOptionalText("phone", c.getValue(columnPhone), normalizePhone)
+	record.Website = c.output.parseOptionalText("website", c.getValue(columnWebsite), normalizeWebsite)
+	return record, nil
+}
+
+func (c *rowConverter) getCell(index int) string {
+	if index >= len(c.cells) {
+		return ""
+	}
+	return strings.TrimSpace(c.cells[index])
+}
+
+// getValue returns the known cells of a column, joined as a list.
+func (c *rowConverter) getValue(current column) string {
+	value := ""
+	for _, index := range c.header.listUsedIndexes(current) {
+		switch cell := c.getCell(index); {
+		case cell == "" || isNullMarker(cell):
+		case value == "":
+			value = cell
+		default:
+			value += ";" + cell
+		}
+	}
+	return value
+}
+
+func isNullMarker(cell string) bool {
+	return slices.ContainsFunc(nullMarkers, func(marker string) bool {
+		return len(marker) == len(cell) && strings.EqualFold(marker, cell)
+	})
+}
+
+func (c *rowConverter) getText(current column) string {
+	return cleanText(c.getValue(current))
+}
+
+func (c *rowConverter) rejectValue(cause SkipCause, current column, expectation string) *rejection {
+	return newRejection(cause, current.String(), c.getValue(current), expectation)
+}
+
+func (c *rowConverter) parseCoordinates() (lat, lng float64, reason *rejection) {
+	latText, lngText := c.getValue(columnLat), c.getValue(columnLng)
+	if latText == "" || lngText == "" {
+		return 0, 0, &rejection{cause: CauseMissingCoordinates}
+	}
+	lat, isValid := parseDecimal(latText)
+	if !isValid {
+		return 0, 0, c.rejectValue(CauseInvalidCoordinates, columnLat, "decimal degrees")
+	}
+	lng, isValid = parseDecimal(lngText)
+	if !isValid {
+		return 0, 0, c.rejectValue(CauseInvalidCoordinates, columnLng, "decimal degrees")
+	}
+	return lat, lng, validateCoordinates(lat, lng)
+}
+
+// parseNumbers sets the rating, review count and price level of record.
+func (c *rowConverter) parseNumbers(record *Record) *rejection {
+	if value := c.getValue(columnRating); value != "" {
+		if record.Rating = parseRating(value); record.Rating == nil {
+			return c.rejectValue(CauseInvalidRating, columnRating, "a number from 0 to 5")
+		}
+	}
+	if value := c.getValue(columnReviewCount); value != "" {
+		if record.ReviewCount = parseCount(value); record.ReviewCount == nil {
+			return c.rejectValue(CauseInvalidReviewCount, columnReviewCount, "a whole number")
+		}
+	}
+	if value := c.getValue(columnPriceLevel); value != "" {
+		if record.PriceLevel = parsePriceLevel(value); record.PriceLevel == nil {
+			return c.rejectValue(CauseInvalidPriceLevel, columnPriceLevel, "1 to 4, or $ to $$$$")
+		}
+	}
+	// Exports give a restaurant without reviews the rating 0.
+	if record.Rating != nil && *record.Rating == 0 && record.ReviewCount != nil && *record.ReviewCount == 0 {
+		record.Rating = nil
+	}
+	return nil
+}
+
+func (c *rowConverter) parseTimeZone() (string, *rejection) {
+	name := c.getValue(columnTimeZone)
+	if name == "" || c.validTimeZones[name] {
+		return name, nil
+	}
+	// Go also accepts "Local", and "EST", which has no daylight-saving time.
+	isRegionName := strings.Contains(name, "/") || name == "UTC"
+	if _, err := time.LoadLocation(name); err == nil && isRegionName {
+		c.validTimeZones[name] = true
+		return name, nil
+	}
+	return "", c.rejectValue(CauseInvalidTimeZone, columnTimeZone, "an IANA name such as America/New_York")
+}
+
+func (c *rowConverter) parseAddress() Address {
+	address := Address{
+		StreetLine:   c.getText(columnAddress),
+		HouseNumber:  c.getText(columnHouseNumber),
+		Street:       c.getText(columnStreet),
+		Neighborhood: c.getText(columnNeighborhood),
+		City:         c.getText(columnCity),
+		State:        c.getText(columnState),
+		Postcode:     c.getText(columnPostcode),
+		Country:      c.getText(columnCountry),
+	}
+	// Without a house_number column, the street column includes the number.
+	if address.StreetLine == "" && len(c.header.cellIndexes[columnHouseNumber]) == 0 {
+		address.StreetLine, address.Street = address.Street, ""
+	}
+	return completeAddress(address)
+}
+
+func (c *rowConverter) parseDiets() []api.Diet {
+	var diets []api.Diet
+	for _, item := range splitList(c.getValue(columnDietary)) {
+		key := normalizeKey(item)
+		if index := slices.IndexFunc(allDiets, func(diet api.Diet) bool { return normalizeKey(string(diet)) == key }); index >= 0 {
+			diets = appendDistinct(diets, allDiets[index])
+		} else {
+			c.output.ignoreValue(columnDietary.String(), item)
+		}
+	}
+	return diets
+}
+
+// parseAmenities reads a list such as "wifi;no_parking".
+func (c *rowConverter) parseAmenities() (present, absent []api.Amenity) {
+	for _, item := range splitList(c.getValue(columnAmenities)) {
+		key, isAbsent := strings.CutPrefix(normalizeKey(item), "no")
+		amenity, isKnown := amenitiesByKey[key]
+		switch {
+		case !isKnown:
+			c.output.ignoreValue(columnAmenities.String(), item)
+		case slices.Contains(present, amenity) || slices.Contains(absent, amenity):
+		case isAbsent:
+			absent = append(absent, amenity)
+		default:
+			present = append(present, amenity)
+		}
+	}
+	return present, absent
+}

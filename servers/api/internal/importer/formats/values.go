@@ -1,0 +1,131 @@
+package formats
+
+import (
+	"fmt"
+	"math"
+	"net/url"
+	"slices"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+)
+
+// The app sends names and types back to POST /interpret, so they must fit PlaceSummary in openapi.yaml.
+const (
+	maximumTextLength = 200
+	maximumTypeLength = 100
+	maximumTypeCount  = 30
+)
+
+const (
+	maximumWebsiteLength = 2000
+	minimumPhoneDigits   = 5
+	// maximumPhoneDigits is the 15 digits of E.164, an international prefix and a trunk prefix.
+	maximumPhoneDigits = 18
+)
+
+// cleanText returns value as one line of at most maximumTextLength, without control characters.
+func cleanText(value string) string {
+	if strings.ContainsFunc(value, isUnusualSpace) || strings.Contains(value, "  ") || !utf8.ValidString(value) {
+		words := strings.FieldsFunc(strings.ToValidUTF8(value, ""), func(character rune) bool {
+			return character == ' ' || isUnusualSpace(character)
+		})
+		value = strings.Join(words, " ")
+	}
+	return strings.TrimSpace(truncateText(value, maximumTextLength))
+}
+
+// isUnusualSpace matches control characters and every kind of space except U+0020.
+func isUnusualSpace(character rune) bool {
+	if character >= ' ' && character <= '~' {
+		return false
+	}
+	return unicode.IsControl(character) || unicode.IsSpace(character) || character == '\u200b' || character == '\ufeff'
+}
+
+// truncateText limits value to maximumLength characters.
+func truncateText(value string, maximumLength int) string {
+	if len(value) <= maximumLength {
+		return value
+	}
+	characters := []rune(value)
+	return string(characters[:min(len(characters), maximumLength)])
+}
+
+// splitList returns the distinct, lower-case items of a list that ";", "," or "|" separates.
+func splitList(value string) []string {
+	var items []string
+	for item := range strings.FieldsFuncSeq(strings.ToLower(value), isListSeparator) {
+		if item = cleanText(item); item != "" {
+			items = appendDistinct(items, item)
+		}
+		if len(items) == maximumTypeCount {
+			break
+		}
+	}
+	return items
+}
+
+func isListSeparator(character rune) bool {
+	return character == ';' || character == ',' || character == '|' || character == '\n'
+}
+
+func parseTypes(value string) []string {
+	types := splitList(value)
+	for index, item := range types {
+		types[index] = truncateText(item, maximumTypeLength)
+	}
+	return types
+}
+
+func appendDistinct[Item comparable](items []Item, item Item) []Item {
+	if slices.Contains(items, item) {
+		return items
+	}
+	return append(items, item)
+}
+
+// validateCoordinates also rejects 0, 0, which exports write for a missing position.
+func validateCoordinates(lat, lng float64) *rejection {
+	if math.Abs(lat) <= 90 && math.Abs(lng) <= 180 && (lat != 0 || lng != 0) {
+		return nil
+	}
+	return newRejection(CauseInvalidCoordinates, "lat, lng", fmt.Sprintf("%v, %v", lat, lng),
+		"degrees within ±90 and ±180, other than 0, 0")
+}
+
+// normalizePhone returns the first number of a list, or "" if it cannot be dialed.
+func normalizePhone(value string) string {
+	if index := strings.IndexFunc(value, isListSeparator); index >= 0 {
+		value = value[:index]
+	}
+	digitCount := 0
+	for _, character := range value {
+		if unicode.IsDigit(character) {
+			digitCount++
+		}
+	}
+	// Spreadsheets rewrite a long number as 1.21256E+10, which loses digits.
+	if digitCount < minimumPhoneDigits || digitCount > maximumPhoneDigits || strings.Contains(value, "E+") {
+		return ""
+	}
+	return cleanText(value)
+}
+
+// normalizeWebsite returns the first address of a list as an http or https URL, or else "".
+func normalizeWebsite(value string) string {
+	value, _, _ = strings.Cut(value, ";")
+	value = strings.TrimSpace(value)
+	if !strings.Contains(value, "://") {
+		value = "https://" + value
+	}
+	parsed, err := url.Parse(value)
+	if err != nil || len(value) > maximumWebsiteLength || !utf8.ValidString(value) {
+		return ""
+	}
+	isWebScheme := parsed.Scheme == "http" || parsed.Scheme == "https"
+	if !isWebScheme || parsed.User != nil || !strings.Contains(parsed.Hostname(), ".") {
+		return ""
+	}
+	return parsed.Scheme + strings.ReplaceAll(value[len(parsed.Scheme):], " ", "%20")
+}
