@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
-import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { MapMarker, MapViewProps } from '../mapTypes';
-import { convertToLatLng, createStreetCamera, fitCamera } from './mapCamera';
+import type { MapViewProps } from '../mapTypes';
+import { GoogleMarker } from './GoogleMarker';
+import { createStreetCamera, fitCamera } from './mapCamera';
 import { MAP_STYLES } from './mapStyles';
 
 /** Keeps the surrounding streets visible when the fitted markers are only meters apart. */
@@ -68,21 +69,5 @@ export function GoogleMapView({
         ))}
       </MapView>
     </View>
-  );
-}
-
-function GoogleMarker({ marker, zIndex }: { marker: MapMarker; zIndex: number }) {
-  return (
-    <Marker
-      identifier={marker.id}
-      coordinate={convertToLatLng(marker.coordinates)}
-      anchor={marker.anchor}
-      zIndex={zIndex}
-      accessibilityLabel={marker.accessibilityLabel}
-      stopPropagation
-      onPress={() => marker.onPress?.()}
-    >
-      <View collapsable={false}>{marker.content}</View>
-    </Marker>
   );
 }
