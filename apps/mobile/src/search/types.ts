@@ -26,6 +26,8 @@ export interface SearchRequest {
   id: string;
   /** The first transcript and its follow-ups, separated by commas. */
   transcript: string;
+  /** The text that relevance is measured against: the last transcript that named the subject. */
+  relevanceText: string;
   intent: Intent;
   /** True when interpretation failed. The only keyword of `intent` is then the transcript. */
   isFallback: boolean;
@@ -47,11 +49,11 @@ export interface CompletedSearch extends SearchRequest {
 
 export type VoiceErrorKind = 'no_speech' | 'transcription_timeout' | 'transcription_failed';
 
-export type LocationErrorKind = 'location_required' | 'location_unknown' | 'location_unavailable';
-
 export type SearchErrorKind =
   | VoiceErrorKind
-  | LocationErrorKind
+  | 'location_required'
+  | 'location_unknown'
+  | 'location_unavailable'
   | 'timeout'
   | 'unreachable'
   | 'rate_limited'

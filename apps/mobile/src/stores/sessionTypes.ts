@@ -1,4 +1,5 @@
-import type { RankedResult, SearchOutcome } from '../search/types';
+import type { Command } from '../search/commands';
+import type { RankedResult, SearchOutcome, SearchRequest } from '../search/types';
 
 /** A state in which the session waits for the user. */
 export type SettledSession = { status: 'idle' } | SearchOutcome;
@@ -22,6 +23,10 @@ export type SearchSession = SettledSession | VoiceInputSession | PendingSession;
 export interface SessionState {
   session: SearchSession;
   isSpeaking: boolean;
+  /** True when the user has left the conversation, so a pending reply must not be spoken. */
+  isMuted: boolean;
+  /** The command that the last reply offered, which "yes" accepts. */
+  offeredCommand: Command | null;
 }
 
 /** What the stores ask of the screens. The navigation layer implements it. */
@@ -47,4 +52,12 @@ export function isPendingSession(session: SearchSession): session is PendingSess
 /** Returns `session` if it is settled, else the settled state that preceded it. */
 export function getSettledSession(session: SearchSession): SettledSession {
   return 'previous' in session ? session.previous : session;
+}
+
+/** Returns the request that led to `session`, if there was one. */
+export function getSessionRequest(session: SettledSession): SearchRequest | null {
+  if (session.status === 'idle') {
+    return null;
+  }
+  return session.status === 'error' ? session.request : session.search;
 }

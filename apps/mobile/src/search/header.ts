@@ -1,0 +1,96 @@
+import type { Intent } from '../services/apiTypes';
+import { formatClockTime, formatPriceLevel, formatRadius } from './formatting';
+import { AMENITY_LABELS, DIET_LABELS, formatType } from './labels';
+import { capitalizeFirstLetter, compactTexts } from './text';
+import type { CompletedSearch, DisplayFormat, RankedResult, SearchRequest } from './types';
+import { describeSharedCriteria } from './unmetCriteria';
+
+export interface RequestSummary {
+  title: string;
+  filters: string[];
+}
+
+/** Describes every field of the intent that affects the search. */
+export function describeRequest(
+  request: SearchRequest | CompletedSearch,
+  format: DisplayFormat,
+): RequestSummary {
+  const { intent } = request;
+  const radiusKm = request.widenedRadiusKm ?? intent.radiusKm;
+  const locationName = getSpokenLocationName(request);
+  const isPlainNearby =
+    intent.distancePreference === 'near' && radiusKm === null && locationName === null;
+  return {
+    title: formatTitle(intent),
+    filters: compactTexts([
+      ...intent.excludedTerms.map(term => `no ${formatTerm(term)}`),
+      ...intent.dietary.map(diet => DIET_LABELS[diet]),
+      formatPriceRange(intent),
+      intent.minRating !== null && `${intent.minRating}+ stars`,
+      ...intent.amenities.map(amenity => AMENITY_LABELS[amenity]),
+      intent.sortBy === 'distance' ? 'closest' : isPlainNearby && 'nearby',
+      radiusKm !== null && `within ${formatRadius(radiusKm, format.unit)}`,
+      locationName !== null && `near ${locationName}`,
+      intent.openNow && 'open now',
+      intent.openLate && 'open late',
+      intent.openAt !== null && `open ${formatOpenAt(intent.openAt, format)}`,
+    ]),
+  };
+}
+
+/** Returns the lines under the header: whatever makes the results differ from the request. */
+export function getSearchNotes(
+  search: CompletedSearch,
+  results: RankedResult[],
+  format: DisplayFormat,
+): string[] {
+  const isExtended = results.some(result => result.distanceM > search.requestedRadiusKm * 1000);
+  return compactTexts([
+    ...getSearchCaveats(search, results),
+    isExtended &&
+      `Few matches within ${formatRadius(search.requestedRadiusKm, format.unit)}, ` +
+        `so we looked up to ${formatRadius(search.searchedRadiusKm, format.unit)}`,
+    search.origin.name !== null && results.length > 0 && `Distances are from ${search.origin.name}`,
+  ]);
+}
+
+/** Returns the parts of the request that no result answers. The spoken reply has them too. */
+export function getSearchCaveats(search: CompletedSearch, results: RankedResult[]): string[] {
+  const { unknownLocation, origin, intent } = search;
+  return compactTexts([
+    unknownLocation !== null &&
+      `Couldn’t find “${unknownLocation}”, so we looked near ${origin.name ?? 'you'}`,
+    intent.unsupportedTerms.length > 0 && `Couldn’t check: ${intent.unsupportedTerms.join(', ')}`,
+    ...describeSharedCriteria(results.map(result => result.place)),
+  ]);
+}
+
+function formatTitle({ cuisine, keywords }: Intent): string {
+  const terms = compactTexts([cuisine, ...keywords]).map(formatTerm);
+  return capitalizeFirstLetter(terms.join(', ') || 'places to eat');
+}
+
+function formatTerm(term: string): string {
+  return formatType(term.replaceAll(' ', '_'));
+}
+
+function getSpokenLocationName(request: SearchRequest | CompletedSearch): string | null {
+  if (request.intent.locationQuery === null || !('origin' in request)) {
+    return request.intent.locationQuery;
+  }
+  return request.unknownLocation === null ? request.origin.name : null;
+}
+
+function formatPriceRange({ minPriceLevel, maxPriceLevel }: Intent): string | null {
+  if (minPriceLevel === null && maxPriceLevel === null) {
+    return null;
+  }
+  return compactTexts([minPriceLevel ?? 1, maxPriceLevel ?? 4].map(formatPriceLevel)).join('–');
+}
+
+/** Formats `sunday 07:00` as "Sunday at 7 AM". Either part may be absent. */
+function formatOpenAt(openAt: string, format: DisplayFormat): string {
+  return openAt
+    .replace(/^(?!today)[a-z]+day/, capitalizeFirstLetter)
+    .replace(/\d\d:\d\d/, time => `at ${formatClockTime(time, format)}`);
+}

@@ -1,0 +1,139 @@
+import { distance as getEditDistance } from 'fastest-levenshtein';
+import { normalizeText } from './text';
+import type { RankedResult } from './types';
+
+/** The result that a phrase refers to, or the reason that there is none. */
+export type Selection = { result: RankedResult } | { problem: string };
+
+export const NO_RESULTS_MESSAGE = 'There are no results yet. Say what you’re hungry for.';
+
+const CARDINALS = 'one two three four five six seven eight nine ten'.split(' ');
+const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
+const HOMOPHONES = new Map(
+  Object.entries({ won: 1, juan: 1, to: 2, too: 2, tree: 3, free: 3, for: 4, fore: 4 }),
+);
+
+const NUMBER_REFERENCE =
+  /^(?:the )?((?:(?:number|no|option|result|choice|pin) )+)?(\w+)(?: (?:one|1|option|result|choice|place|restaurant))?$/;
+const PROPERTY_REFERENCE = /^(?:the (.+?)(?: one| 1| option)?|(.+) (?:one|option))$/;
+
+/** The share of a name's letters that the recognizer may get wrong. */
+const MAX_NAME_ERROR_RATE = 0.2;
+
+/** Words that do not identify a restaurant even when its name contains them. */
+const GENERIC_WORDS =
+  `a an and the of at in on to me my it there restaurant place bar cafe grill kitchen house shop
+  food late early now night midnight today tonight all day 24 hour near nearby`.split(/\s+/);
+
+interface Property {
+  pattern: RegExp;
+  /** The result with the lowest key wins. Null when the record lacks the value. */
+  getSortKey(result: RankedResult): number | null;
+  dataName: string;
+}
+
+const PROPERTIES: Property[] = [
+  {
+    pattern: /^(closest|closer|nearest|nearer)$/,
+    getSortKey: result => result.distanceM,
+    dataName: 'distance',
+  },
+  {
+    pattern: /^(cheapest|cheaper|least expensive)$/,
+    getSortKey: result => result.place.priceLevel,
+    dataName: 'price',
+  },
+  {
+    pattern: /^((best|better|top|highest) (rated|reviewed))$/,
+    getSortKey: ({ place }) => (place.rating === null ? null : -place.rating),
+    dataName: 'rating',
+  },
+  { pattern: /^(best|top)$/, getSortKey: result => result.rank, dataName: 'rank' },
+  { pattern: /^(last|bottom)$/, getSortKey: result => -result.rank, dataName: 'rank' },
+];
+
+// Every `phrase` below is normalized text.
+
+/** Resolves "number two", "the second one" or "2". */
+export function selectByNumber(phrase: string, results: RankedResult[]): Selection | null {
+  const [, label, word = ''] = NUMBER_REFERENCE.exec(phrase) ?? [];
+  // Without "number", a homophone is an ordinary word and a large number may be a name.
+  const rank = label ? HOMOPHONES.get(word) ?? parseNumber(word) : parseNumber(word);
+  if (rank === null || (!label && rank > CARDINALS.length)) {
+    return null;
+  }
+  const result = results[rank - 1];
+  return result ? { result } : { problem: describeResultCount(results.length) };
+}
+
+/** Resolves "the closest one", "the cheapest" or "the last one". */
+export function selectByProperty(phrase: string, results: RankedResult[]): Selection | null {
+  const [, afterArticle, beforeNoun] = PROPERTY_REFERENCE.exec(phrase) ?? [];
+  const property = PROPERTIES.find(({ pattern }) => pattern.test(afterArticle ?? beforeNoun ?? ''));
+  if (!property || results.length === 0) {
+    return null;
+  }
+  const lowestKey = Math.min(...results.map(result => property.getSortKey(result) ?? Infinity));
+  const result = results.find(candidate => property.getSortKey(candidate) === lowestKey);
+  return result ? { result } : { problem: `There is no ${property.dataName} data for these.` };
+}
+
+/** Finds the result whose whole name is `phrase`, allowing for recognition errors. */
+export function findByFullName(phrase: string, results: RankedResult[]): RankedResult | undefined {
+  if (isGenericPhrase(phrase, results)) {
+    return undefined;
+  }
+  const spokenName = getNameWords(phrase).join('');
+  const errorRates = results.map(({ place }) => {
+    const name = getNameWords(place.name).join('');
+    return getEditDistance(spokenName, name) / Math.max(1, name.length);
+  });
+  const lowestRate = Math.min(...errorRates);
+  return lowestRate < MAX_NAME_ERROR_RATE ? results[errorRates.indexOf(lowestRate)] : undefined;
+}
+
+/** Finds the result whose name contains `phrase`, unless results with other names do too. */
+export function findByPartialName(
+  phrase: string,
+  results: RankedResult[],
+): RankedResult | undefined {
+  if (isGenericPhrase(phrase, results)) {
+    return undefined;
+  }
+  const spokenWords = getNameWords(phrase);
+  const matches = results.filter(({ place }) => {
+    const nameWords = getNameWords(place.name);
+    return spokenWords.every(word => nameWords.includes(word));
+  });
+  return new Set(matches.map(({ place }) => place.name)).size === 1 ? matches[0] : undefined;
+}
+
+function describeResultCount(count: number): string {
+  if (count === 0) {
+    return NO_RESULTS_MESSAGE;
+  }
+  return count === 1 ? 'There is only 1 result.' : `There are only ${count} results.`;
+}
+
+function parseNumber(word: string): number | null {
+  const digits = /^(\d+)(?:st|nd|rd|th)?$/.exec(word)?.[1];
+  return digits
+    ? Number(digits)
+    : CARDINALS.indexOf(word) + 1 || ORDINALS.indexOf(word) + 1 || null;
+}
+
+/** True when `phrase` has only cuisines and generic words, as in "the ramen place". */
+function isGenericPhrase(phrase: string, results: RankedResult[]): boolean {
+  const typeWords = results.flatMap(({ place }) => place.types.flatMap(getNameWords));
+  return getNameWords(phrase).every(
+    word => GENERIC_WORDS.includes(word) || typeWords.includes(word),
+  );
+}
+
+/** Splits `name` into words that compare equal for "The Ten Tacos" and "10 taco". */
+function getNameWords(name: string): string[] {
+  return normalizeText(name)
+    .replace(/^the /, '')
+    .split(' ')
+    .map(word => String(parseNumber(word) ?? word.replace(/s$/, '')));
+}

@@ -1,0 +1,85 @@
+import { getDisplayFormat } from '../../search/formatting';
+import { interpretTranscript } from '../../search/interpretation';
+import { OFFLINE_MESSAGE } from '../../search/messages';
+import { runSearch } from '../../search/pipeline';
+import type { StartedSearch } from '../../search/prefetch';
+import { createOutcomeReply, type Reply } from '../../search/replies';
+import type { DisplayFormat, SearchOutcome, SearchRequest } from '../../search/types';
+import { getSessionRequest, isPendingSession, type PendingSession } from '../sessionTypes';
+import type { Turn } from './turns';
+
+/** After this time, "somewhere cheap" is a new request and no longer refines the results. */
+const FOLLOW_UP_TIMEOUT_MS = 15 * 60 * 1000;
+
+/** Interprets `transcript` while the position is refreshed. Changes nothing on screen. */
+export function startSearch(turn: Turn, transcript: string, signal: AbortSignal): StartedSearch {
+  turn.location.refreshPosition();
+  const previous = getRefinableRequest(turn);
+  const interpretation = interpretTranscript(turn.services.api, transcript, previous, signal);
+  let outcome: Promise<SearchOutcome> | undefined;
+  return {
+    interpretation,
+    getOutcome() {
+      outcome ??= interpretation.then(({ request }) => searchPlaces(turn, request, signal));
+      return outcome;
+    },
+  };
+}
+
+/** Searches for a request that is already interpreted. */
+export async function repeatSearch(turn: Turn, request: SearchRequest): Promise<Reply> {
+  if (!turn.device.getState().isOnline) {
+    return showNotice(turn, OFFLINE_MESSAGE);
+  }
+  showProgress(turn, 'searching', request.transcript);
+  return showOutcome(turn, await searchPlaces(turn, request, turn.signal));
+}
+
+export function showProgress(
+  turn: Turn,
+  status: PendingSession['status'],
+  transcript: string,
+): void {
+  const wasPending = isPendingSession(turn.getState().session);
+  turn.setState({ session: { status, transcript, previous: turn.getSettledSession() } });
+  if (!wasPending) {
+    turn.presenter.showSearch();
+    turn.audio.announceText('Finding…');
+  }
+}
+
+export function showOutcome(turn: Turn, outcome: SearchOutcome): Reply {
+  turn.setState({ session: outcome, offeredCommand: null });
+  turn.history.saveOutcome(outcome);
+  return describeOutcome(turn, outcome);
+}
+
+/** Shows `message` as a toast, and returns it as the reply. */
+export function showNotice(turn: Turn, message: string): Reply {
+  turn.presenter.showToast(message);
+  return { statement: message };
+}
+
+export function describeOutcome(turn: Turn, outcome: SearchOutcome): Reply {
+  return createOutcomeReply(outcome, new Date(), getTurnFormat(turn));
+}
+
+export function getTurnFormat({ settings, device }: Turn): DisplayFormat {
+  return getDisplayFormat(settings.getState(), device.getState());
+}
+
+function searchPlaces(turn: Turn, request: SearchRequest, signal: AbortSignal) {
+  const environment = {
+    api: turn.services.api,
+    settingsRadiusKm: turn.settings.getState().radiusKm,
+    resolveOrigin: turn.location.resolveOrigin,
+  };
+  return runSearch(request, environment, signal);
+}
+
+function getRefinableRequest(turn: Turn): SearchRequest | null {
+  const session = turn.getSettledSession();
+  const isExpired =
+    'search' in session && Date.now() - session.search.completedAtMs > FOLLOW_UP_TIMEOUT_MS;
+  return isExpired ? null : getSessionRequest(session);
+}

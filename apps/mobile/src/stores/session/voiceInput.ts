@@ -1,0 +1,149 @@
+import { createTimer, throwIfAborted } from '../../search/cancellation';
+import type { RecordingCallbacks, Utterance } from '../../search/listening';
+import { createPrefetcher, type Prefetcher } from '../../search/prefetch';
+import type { Reply } from '../../search/replies';
+import type { ResultsOutcome } from '../../search/types';
+import { selectVoiceAvailability } from '../deviceStore';
+import { getSessionRequest, type SettledSession } from '../sessionTypes';
+import { showNotice, showOutcome, startSearch } from './searching';
+import { handleTranscript, isSearchTranscript, showVoiceError } from './transcriptHandler';
+import type { Turn } from './turns';
+
+/** The time that prefetched results wait for the recognizer's final transcript. */
+export const EARLY_RESULTS_DELAY_MS = 50;
+
+/** Listens after a tap or a deep link, and handles what the user says. */
+export async function listenForRequest(turn: Turn): Promise<Reply | null> {
+  turn.location.refreshPosition();
+  const previous = getSessionBeforeListening(turn);
+  const prefetcher = createTurnPrefetcher(turn);
+  const earlyResults = createEarlyResults(turn, prefetcher);
+  const utterance = await recordUtterance(turn, {
+    onPartial: prefetcher.updateTranscript,
+    onStop: earlyResults.scheduleDisplay,
+  });
+  const displayedResults = earlyResults.finish();
+  if (utterance.status !== 'completed' || utterance.transcript === '') {
+    return showRecognitionFailure(turn, utterance);
+  }
+  const search = prefetcher.claimSearch(utterance.transcript);
+  if (displayedResults && search) {
+    return showOutcome(turn, displayedResults);
+  }
+  if (displayedResults) {
+    turn.setState({ session: previous });
+  }
+  return handleTranscript(turn, utterance.transcript, 'voice', search);
+}
+
+/** Listens once after a question. Silence and failures end the conversation quietly. */
+export async function listenForAnswer(turn: Turn): Promise<Reply | null> {
+  let hasSpeech = false;
+  const utterance = await recordUtterance(turn, {
+    onPartial: () => (hasSpeech = true),
+    onStop() {
+      if (!hasSpeech) {
+        turn.setState({ session: turn.getSettledSession() });
+      }
+    },
+  });
+  return utterance.status === 'completed' && utterance.transcript !== ''
+    ? handleTranscript(turn, utterance.transcript, 'answer')
+    : null;
+}
+
+export function showVoiceUnavailable(turn: Turn): Reply {
+  const isDenied = selectVoiceAvailability(turn.device.getState()) === 'denied';
+  const problem = isDenied ? 'needs your permission' : 'isn’t available right now';
+  return showNotice(turn, `Voice search ${problem}. You can type instead.`);
+}
+
+/** Records an utterance and mirrors its progress in the session. */
+async function recordUtterance(turn: Turn, callbacks: RecordingCallbacks): Promise<Utterance> {
+  const previous = getSessionBeforeListening(turn);
+  let partialTranscript = '';
+  const showStatus = (status: 'listening' | 'transcribing') =>
+    turn.setState({ session: { status, partialTranscript, previous } });
+
+  showStatus('listening');
+  const utterance = await turn.audio.recordUtterance(turn.signal, {
+    onPartial(transcript) {
+      partialTranscript = transcript;
+      showStatus('listening');
+      callbacks.onPartial(transcript);
+    },
+    onStop() {
+      showStatus('transcribing');
+      callbacks.onStop();
+    },
+  });
+  throwIfAborted(turn.signal);
+  return utterance;
+}
+
+/** Listening again dismisses an earlier voice error. */
+function getSessionBeforeListening(turn: Turn): SettledSession {
+  const session = turn.getSettledSession();
+  return getSessionRequest(session) === null ? { status: 'idle' } : session;
+}
+
+async function showRecognitionFailure(turn: Turn, { status }: Utterance): Promise<Reply> {
+  switch (status) {
+    case 'completed':
+      return showVoiceError(turn, 'no_speech');
+    case 'timeout':
+      return showVoiceError(turn, 'transcription_timeout');
+    case 'failed':
+      return showVoiceError(turn, 'transcription_failed');
+    case 'permission_denied':
+    case 'unavailable':
+      await turn.device.disableRecognizer();
+      return showVoiceUnavailable(turn);
+  }
+}
+
+function createTurnPrefetcher(turn: Turn): Prefetcher {
+  const prefetcher = createPrefetcher((transcript, signal) =>
+    turn.location.canResolveOriginSilently() && isSearchTranscript(turn, transcript)
+      ? startSearch(turn, transcript, signal)
+      : null,
+  );
+  turn.signal.addEventListener('abort', prefetcher.discardSearch);
+  return prefetcher;
+}
+
+/**
+ * Recognizers take hundreds of milliseconds to confirm a transcript, if they ever do. Prefetched
+ * results are displayed meanwhile, and are saved and read aloud only after the confirmation.
+ */
+function createEarlyResults(turn: Turn, prefetcher: Prefetcher) {
+  const timer = createTimer();
+  let displayedResults: ResultsOutcome | null = null;
+
+  function displayResults() {
+    displayedResults = prefetcher.getReadyResults();
+    if (displayedResults) {
+      turn.setState({ session: displayedResults, offeredCommand: null });
+      turn.presenter.showSearch();
+    }
+  }
+
+  /** Results that the user acts on before the confirmation stay on screen, so they are saved. */
+  function handleAbort() {
+    timer.cancel();
+    if (displayedResults) {
+      turn.history.saveOutcome(displayedResults);
+    }
+  }
+
+  turn.signal.addEventListener('abort', handleAbort);
+  return {
+    scheduleDisplay: () => timer.start(EARLY_RESULTS_DELAY_MS, displayResults),
+    /** Returns the results that were displayed, if any. */
+    finish() {
+      timer.cancel();
+      turn.signal.removeEventListener('abort', handleAbort);
+      return displayedResults;
+    },
+  };
+}
