@@ -26,7 +26,12 @@ module.exports = {
       plugins: ['@typescript-eslint'],
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
     },
-    { files: ['*.mjs'], parserOptions: { ecmaVersion: 'latest' }, env: { node: true } },
+    {
+      files: ['*.js', '*.mjs'],
+      parser: 'espree',
+      parserOptions: { ecmaVersion: 'latest', ecmaFeatures: { jsx: true } },
+      env: { node: true },
+    },
 
     // Imports point one way: screens, components and hooks, stores, search, service interfaces.
     restrictImports('**', NATIVE_ADAPTER_IMPORTS),
