@@ -1,0 +1,166 @@
+package interpreter
+
+import (
+	"slices"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"saybite/internal/taxonomy"
+)
+
+// span is a sequence of words with one meaning. Its zero value stands for the
+// absence of a span, before the first and after the last.
+type span struct {
+	meaning
+	words    []taxonomy.Word
+	category *taxonomy.Category
+	// parts are the spans that were merged into this one.
+	parts spanList
+}
+
+// hasTag reports whether the span has any of tags.
+func (s *span) hasTag(tags ...tag) bool {
+	for _, ownTag := range s.tags {
+		if slices.Contains(tags, ownTag) {
+			return true
+		}
+	}
+	return false
+}
+
+func (s *span) setTag(newTag tag) {
+	s.meaning = meaning{tags: []tag{newTag}}
+}
+
+func (s *span) setFilter(newFilter filter) {
+	s.meaning = meaning{tags: []tag{tagFilter}, filter: &newFilter}
+}
+
+// formatText returns the span's words as they were written.
+func (s *span) formatText() string {
+	var text strings.Builder
+	for index, word := range s.words {
+		if index > 0 {
+			text.WriteString(word.Separator)
+		}
+		text.WriteString(word.Text)
+	}
+	return strings.Join(strings.FieldsFunc(text.String(), func(character rune) bool {
+		return unicode.IsSpace(character) || !unicode.IsPrint(character) || character == utf8.RuneError
+	}), " ")
+}
+
+// followsAny reports whether the text before the span has any of characters.
+func (s *span) followsAny(characters string) bool {
+	return len(s.words) > 0 && strings.ContainsAny(s.words[0].Separator, characters)
+}
+
+// followsPause reports whether punctuation separates the span from the previous one.
+// A period does not count, because names have them: "Mr. Sushi".
+func (s *span) followsPause() bool {
+	return s.followsAny(",;?!…—，、。")
+}
+
+func (s *span) isCapitalized() bool {
+	if len(s.words) == 0 {
+		return false
+	}
+	firstCharacter, _ := utf8.DecodeRuneInString(s.words[0].Text)
+	return unicode.IsUpper(firstCharacter)
+}
+
+func (s *span) hasPossessiveEnding() bool {
+	return len(s.words) == 1 && (strings.HasSuffix(s.words[0].Text, "'s") || strings.HasSuffix(s.words[0].Text, "’s"))
+}
+
+type spanList []*span
+
+// get returns the span at index, or an empty span if index is out of range.
+func (spans spanList) get(index int) *span {
+	if index < 0 || index >= len(spans) {
+		return &span{}
+	}
+	return spans[index]
+}
+
+// findIndex returns the index of the first span with any of tags, or -1.
+func (spans spanList) findIndex(tags ...tag) int {
+	return slices.IndexFunc(spans, func(s *span) bool { return s.hasTag(tags...) })
+}
+
+func (spans spanList) containsTag(tags ...tag) bool {
+	return spans.findIndex(tags...) >= 0
+}
+
+func (spans spanList) selectByTag(tags ...tag) spanList {
+	var selected spanList
+	for _, s := range spans {
+		if s.hasTag(tags...) {
+			selected = append(selected, s)
+		}
+	}
+	return selected
+}
+
+// mergeRange replaces spans[start:end] with one span that has newTag.
+func (spans spanList) mergeRange(start, end int, newTag tag) spanList {
+	merged := &span{parts: slices.Clone(spans[start:end])}
+	merged.setTag(newTag)
+	for _, part := range merged.parts {
+		merged.words = append(merged.words, part.words...)
+	}
+	return slices.Replace(spans, start, end, merged)
+}
+
+// mergeIntoFilter replaces spans[start:end] with one span that has newFilter.
+func (spans spanList) mergeIntoFilter(start, end int, newFilter filter) spanList {
+	spans = spans.mergeRange(start, end, tagFilter)
+	spans[start].setFilter(newFilter)
+	return spans
+}
+
+// labelWords splits words into the longest phrases that the data files know.
+func labelWords(words []taxonomy.Word) spanList {
+	normalizedWords, stems := listNormalizedWords(words), taxonomy.ListStems(words)
+	spans := make(spanList, 0, len(words))
+	for index := 0; index < len(words); {
+		next := matchSpan(words[index:], normalizedWords[index:], stems[index:])
+		// "Chili's" and "Friday's" are names.
+		if next.hasPossessiveEnding() && next.hasTag(tagCategory, tagDay) {
+			next = &span{meaning: meaning{tags: []tag{tagUnknown}}, words: next.words}
+		}
+		spans = append(spans, next)
+		index += len(next.words)
+	}
+	return spans
+}
+
+func matchSpan(words []taxonomy.Word, normalizedWords, stems []string) *span {
+	phraseMeaning, phraseLength := vocabulary.MatchPrefix(normalizedWords)
+	diet, dietLength := taxonomy.MatchDiet(stems)
+	category, categoryLength := taxonomy.MatchCategory(stems)
+	length := max(phraseLength, dietLength, categoryLength, 1)
+
+	matched := &span{words: words[:length]}
+	switch length {
+	case phraseLength:
+		matched.meaning = phraseMeaning
+	case dietLength:
+		matched.setFilter(filter{Diet: diet})
+	case categoryLength:
+		matched.setTag(tagCategory)
+		matched.category = category
+	default:
+		matched.meaning = parseUnlistedWord(normalizedWords[0])
+	}
+	return matched
+}
+
+func listNormalizedWords(words []taxonomy.Word) []string {
+	normalizedWords := make([]string, len(words))
+	for index, word := range words {
+		normalizedWords[index] = word.Normalized
+	}
+	return normalizedWords
+}

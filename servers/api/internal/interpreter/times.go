@@ -1,0 +1,156 @@
+package interpreter
+
+import (
+	"fmt"
+	"math"
+	"slices"
+)
+
+const (
+	minutesPerHour = 60
+	minutesPerDay  = 24 * minutesPerHour
+	noonHour       = 12
+	// A time from lateHour until dawnHour is late at night.
+	lateHour = 22
+	dawnHour = 5
+)
+
+// dayNames is indexed by the value of a span with tagDay.
+var dayNames = []string{"monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday", "today", "tomorrow"}
+
+const (
+	weekdayCount = 7
+	todayIndex   = 7
+)
+
+// markClockTimes reads "7 am", "10:30" and "at eight". The value of the resulting span is in hours.
+func markClockTimes(spans spanList) spanList {
+	for index := 0; index < len(spans); index++ {
+		if !spans[index].hasTag(tagNumber) || spans[index].value != math.Trunc(spans[index].value) {
+			continue
+		}
+		hour, minute, end := readClockDigits(spans, index)
+		if hour > 24 || minute >= minutesPerHour || !isClockTime(spans, index, end) {
+			continue
+		}
+		hour = convertTo24Hour(hour, spans, spans.get(index-1), spans.get(end))
+		spans = spans.mergeRange(index, end, tagClockTime)
+		spans[index].value = float64(hour) + float64(minute)/minutesPerHour
+	}
+	return spans
+}
+
+func readClockDigits(spans spanList, index int) (hour, minute, end int) {
+	hour = int(spans[index].value)
+	switch next := spans.get(index + 1); {
+	case next.hasTag(tagNumber) && (next.value >= 10 || len(next.words[0].Text) == 2):
+		return hour, int(next.value), index + 2
+	case hour >= 100 && next.hasTag(tagAM, tagPM):
+		return hour / 100, hour % 100, index + 1
+	default:
+		return hour, 0, index + 1
+	}
+}
+
+func isClockTime(spans spanList, start, end int) bool {
+	next := spans.get(end)
+	if next.hasTag(tagAM, tagPM, tagOClock) || (end-start > 1 && spans[end-1].followsAny(":")) {
+		return true
+	}
+	// "At 12 Oak Street" and "at Five Guys" are not times.
+	return spans.get(start-1).hasTag(tagAt, tagUntil, tagAfter, tagBefore) && !next.hasTag(tagUnknown, tagLocationNoun)
+}
+
+// convertTo24Hour uses "am" or "pm", else the part of the day that the request
+// names, else the hours at which people usually ask.
+func convertTo24Hour(hour int, spans spanList, cue, suffix *span) int {
+	if hour == 0 || hour > noonHour {
+		return hour
+	}
+	hour %= noonHour
+	dayPart := spans.get(spans.findIndex(tagDayPart))
+	var isAM bool
+	switch {
+	case suffix.hasTag(tagAM, tagPM):
+		isAM = suffix.hasTag(tagAM)
+	case dayPart.hasTag(tagDayPart):
+		isAM = countHoursApart(hour, dayPart.value) < countHoursApart(hour+noonHour, dayPart.value)
+	case cue.hasTag(tagBefore) || slices.ContainsFunc(spans, isMorningFood):
+		isAM = hour >= dawnHour
+	case cue.hasTag(tagUntil, tagAfter):
+		isAM = hour < dawnHour
+	}
+	if isAM {
+		return hour
+	}
+	return hour + noonHour
+}
+
+func countHoursApart(hour int, otherHour float64) float64 {
+	difference := math.Abs(float64(hour) - otherHour)
+	return min(difference, 24-difference)
+}
+
+func isMorningFood(s *span) bool {
+	return s.category != nil && slices.Contains([]string{"breakfast", "brunch", "coffee", "bagel", "bakery"}, s.category.ID)
+}
+
+// markOpeningHours turns the day, the time and the word "open" into one filter.
+func markOpeningHours(spans spanList) spanList {
+	asksIfOpen := spans.containsTag(tagOpen) && !spans.containsTag(tagHoursQuestion)
+	dayIndex, hasDay := findDay(spans)
+	// "Tacos today" and "tacos for lunch" mean now, unless the request asks what is open then.
+	isScheduled := asksIfOpen || (hasDay && dayIndex != todayIndex)
+	hasHoursFilter := slices.ContainsFunc(spans, func(s *span) bool {
+		return s.filter != nil && (s.filter.OpenLate || s.filter.OpenNow)
+	})
+
+	var hours filter
+	switch timeIndex, partIndex := spans.findIndex(tagClockTime), spans.findIndex(tagDayPart); {
+	case timeIndex >= 0:
+		hours = buildTimeFilter(spans, timeIndex)
+	case isScheduled && partIndex >= 0 && !hasHoursFilter:
+		hours = buildTimeFilter(spans, partIndex)
+	case isScheduled && hasDay && (dayIndex != todayIndex || !hasHoursFilter):
+		hours = filter{OpenAt: dayNames[dayIndex]}
+	case asksIfOpen && !hasHoursFilter:
+		hours = filter{OpenNow: true}
+	default:
+		return spans
+	}
+	for _, s := range spans.selectByTag(tagOpen, tagDay, tagClockTime) {
+		s.tags, s.filter = slices.Concat(s.tags, []tag{tagFilter}), &hours
+	}
+	return spans
+}
+
+func findDay(spans spanList) (dayIndex int, hasDay bool) {
+	day := spans.get(spans.findIndex(tagDay))
+	return int(day.value), day.hasTag(tagDay)
+}
+
+func buildTimeFilter(spans spanList, timeIndex int) filter {
+	cue := spans.get(timeIndex - 1)
+	if cue.hasTag(tagLowerBound) {
+		cue = spans.get(timeIndex - 2)
+	}
+	minute := int(math.Round(spans[timeIndex].value*minutesPerHour)) % minutesPerDay
+	// In "Friday until 2 am", the time belongs to the night that starts on Friday.
+	if minute < dawnHour*minutesPerHour {
+		minute += minutesPerDay
+	}
+	isLate := minute >= lateHour*minutesPerHour && !cue.hasTag(tagBefore)
+	// A place that is open until 23:00 is closed at 23:00.
+	if cue.hasTag(tagUntil, tagBefore) {
+		minute--
+	}
+	openAt := fmt.Sprintf("%02d:%02d", minute%minutesPerDay/minutesPerHour, minute%minutesPerHour)
+
+	switch dayIndex, hasDay := findDay(spans); {
+	case hasDay && dayIndex < weekdayCount:
+		openAt = dayNames[(dayIndex+minute/minutesPerDay)%weekdayCount] + " " + openAt
+	case hasDay && (dayIndex != todayIndex || minute < minutesPerDay):
+		openAt = dayNames[dayIndex] + " " + openAt
+	}
+	return filter{OpenAt: openAt, OpenLate: isLate}
+}
