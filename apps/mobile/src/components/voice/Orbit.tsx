@@ -1,0 +1,72 @@
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { BRAND_COLORS, createCircleStyle, createStylesHook } from '../../theme';
+import { Illustration, type IllustrationSource } from '../base/Illustration';
+
+const ENTRANCE_STAGGER_MS = 40;
+const ILLUSTRATION_RATIO = 0.6;
+
+interface OrbitProps {
+  /** The side of the square that holds the ring and its items. */
+  size: number;
+  itemSize: number;
+  /** The position of the first item, clockwise from the top. */
+  startAngleDegrees: number;
+  children: ReactNode;
+}
+
+/** Spaces its children evenly on a ring, which it centers over its parent. */
+export function Orbit({ size, itemSize, startAngleDegrees, children }: OrbitProps) {
+  const styles = useStyles();
+  const radius = (size - itemSize) / 2;
+  const stepDegrees = 360 / Children.count(children);
+
+  function getItemPosition(index: number) {
+    const angleRadians = ((startAngleDegrees + index * stepDegrees) * Math.PI) / 180;
+    return {
+      left: radius * (1 + Math.sin(angleRadians)),
+      top: radius * (1 - Math.cos(angleRadians)),
+    };
+  }
+
+  return (
+    <View style={[styles.orbit, createCircleStyle(size)]}>
+      <View style={[styles.ring, createCircleStyle(2 * radius)]} />
+      {Children.map(children, (item, index) => (
+        <Animated.View
+          entering={ZoomIn.delay(index * ENTRANCE_STAGGER_MS)}
+          style={[styles.item, getItemPosition(index)]}
+        >
+          {item}
+        </Animated.View>
+      ))}
+    </View>
+  );
+}
+
+interface OrbitItemProps {
+  illustration: IllustrationSource;
+  size: number;
+}
+
+export function OrbitItem({ illustration, size }: OrbitItemProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.itemSurface, createCircleStyle(size)]}>
+      <Illustration source={illustration} size={size * ILLUSTRATION_RATIO} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, shadows }) => ({
+  orbit: { position: 'absolute' },
+  ring: { borderWidth: 1, borderColor: BRAND_COLORS.blue, opacity: 0.2 },
+  item: { position: 'absolute' },
+  itemSurface: {
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+}));

@@ -1,0 +1,4 @@
+export { BRAND_COLORS, type ColorName } from './colors';
+export * from './metrics';
+export * from './themes';
+export * from './typography';

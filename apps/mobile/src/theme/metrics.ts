@@ -1,0 +1,21 @@
+export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+
+export const RADIUS = { small: 10, notice: 14, tile: 18, card: 20, sheet: 28, round: 999 };
+
+export const MIN_TOUCH_SIZE = 44;
+
+/** Content follows the system text size up to 200%. */
+export const MAX_FONT_SCALE = 2;
+
+/** The limit for bars of a fixed height, and for text that is already large. */
+export const COMPACT_FONT_SCALE = 1.3;
+
+export function createCircleStyle(diameter: number) {
+  return {
+    width: diameter,
+    height: diameter,
+    borderRadius: diameter / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  } as const;
+}
