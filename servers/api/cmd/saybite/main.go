@@ -2,19 +2,15 @@
 package main
 
 import (
-	"context"
 	"os"
-	"os/signal"
-	"syscall"
 
 	"github.com/spf13/cobra"
+
+	"saybite/internal/server"
 )
 
 func main() {
-	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	// After the first signal, a second one terminates the process immediately.
-	context.AfterFunc(ctx, stop)
-	if err := newRootCommand().ExecuteContext(ctx); err != nil {
+	if err := newRootCommand().ExecuteContext(server.NewSignalContext()); err != nil {
 		os.Exit(1)
 	}
 }
@@ -28,6 +24,9 @@ func newRootCommand() *cobra.Command {
 	}
 	root.AddCommand(
 		newMigrateCommand(),
+		newServeCommand(),
+		newImportCommand(),
+		newDatasetsCommand(),
 	)
 	return root
 }

@@ -18,3 +18,8 @@ var GetSpecification = sync.OnceValue(func() *openapi3.T {
 	}
 	return specification
 })
+
+// GetSchema returns a schema from the components of openapi.yaml.
+func GetSchema(name string) *openapi3.Schema {
+	return GetSpecification().Components.Schemas[name].Value
+}

@@ -1,0 +1,45 @@
+// Command dev runs the API server for development. Unlike `saybite serve`, it creates and migrates
+// its database, loads the sample dataset and accepts requests from the browser preview.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"os"
+
+	"saybite/internal/config"
+	"saybite/internal/database"
+	"saybite/internal/server"
+)
+
+func main() {
+	if err := runServer(server.NewSignalContext(), slog.Default()); err != nil {
+		fmt.Fprintln(os.Stderr, "Error:", err)
+		os.Exit(1)
+	}
+}
+
+func runServer(ctx context.Context, logger *slog.Logger) error {
+	settings, err := config.LoadServer()
+	if err != nil {
+		return err
+	}
+	if len(settings.AllowedOrigins) == 0 {
+		// The preview's origin varies: localhost, a LAN address, or another port in end-to-end tests.
+		settings.AllowedOrigins = []string{"*"}
+	}
+
+	db, err := openOrCreateDatabase(ctx, config.GetDatabaseURL())
+	if err != nil {
+		return err
+	}
+	defer database.Close(db)
+	if err := database.Migrate(ctx, db); err != nil {
+		return err
+	}
+	if err := loadSampleDataset(ctx, db, logger); err != nil {
+		return fmt.Errorf("load the sample dataset: %w", err)
+	}
+	return server.Run(ctx, server.Options{Settings: settings, DB: db, Logger: logger})
+}
