@@ -1,0 +1,38 @@
+package geocoding
+
+import (
+	"github.com/tkuchiki/go-timezone"
+	"golang.org/x/text/language"
+	"golang.org/x/text/language/display"
+)
+
+var (
+	timeZones    = timezone.New()
+	countryNames = display.English.Regions()
+	// countryAliases holds the common names that are neither an English name nor an ISO code.
+	countryAliases = map[string][]string{
+		"GB": {"UK", "Great Britain", "England", "Scotland", "Wales", "Northern Ireland"},
+		"US": {"America"},
+	}
+)
+
+// ResolveCountry returns the ISO 3166-1 alpha-2 code for countryText when that is a country code,
+// and otherwise the country of timeZone. It returns "" when neither identifies a country.
+func ResolveCountry(countryText, timeZone string) string {
+	if region, err := language.ParseRegion(countryText); err == nil && region.Canonicalize().IsCountry() {
+		return region.Canonicalize().String()
+	}
+	if zone, err := timeZones.GetTzInfo(timeZone); err == nil {
+		return zone.CountryCode()
+	}
+	return ""
+}
+
+// listCountryNames returns the English name of a country, followed by its codes and aliases.
+func listCountryNames(country string) []string {
+	region, err := language.ParseRegion(country)
+	if err != nil {
+		return []string{country}
+	}
+	return append([]string{countryNames.Name(region), country, region.ISO3()}, countryAliases[country]...)
+}

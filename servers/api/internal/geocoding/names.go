@@ -1,0 +1,62 @@
+package geocoding
+
+import (
+	"strings"
+
+	"saybite/internal/taxonomy"
+)
+
+// Names are indexed with full words, so that a partly typed word is a prefix of the indexed one.
+var expansionByAbbreviation = map[string]string{
+	"n": "north", "s": "south", "e": "east", "w": "west",
+	"ne": "northeast", "nw": "northwest", "se": "southeast", "sw": "southwest",
+	"av": "avenue", "ave": "avenue", "blvd": "boulevard", "cir": "circle", "ct": "court",
+	"dr": "drive", "expy": "expressway", "fwy": "freeway", "hwy": "highway", "ln": "lane",
+	"pkwy": "parkway", "pl": "place", "plz": "plaza", "rd": "road", "rte": "route",
+	"sq": "square", "ter": "terrace", "tpke": "turnpike", "trl": "trail",
+	"centre": "center", "ctr": "center", "ft": "fort", "hts": "heights", "jct": "junction",
+	"mt": "mount", "pt": "point", "ste": "sainte", "stn": "station", "univ": "university",
+	"1st": "first", "2nd": "second", "3rd": "third", "4th": "fourth", "5th": "fifth", "6th": "sixth",
+	"7th": "seventh", "8th": "eighth", "9th": "ninth", "10th": "tenth", "11th": "eleventh", "12th": "twelfth",
+	"nyc": "new york", "sf": "san francisco",
+}
+
+// NormalizeName returns the form in which the name of a street or other location is compared:
+// lower-case words without accents, punctuation, abbreviations or a leading "the".
+func NormalizeName(name string) string {
+	return buildNameKey(splitWords(name))
+}
+
+func splitWords(text string) []string {
+	return strings.Fields(strings.TrimPrefix(taxonomy.NormalizeText(text), "the "))
+}
+
+func buildNameKey(words []string) string {
+	expandedWords := make([]string, len(words))
+	for index, word := range words {
+		expandedWords[index] = expandWord(word, index == 0)
+	}
+	return strings.Join(expandedWords, " ")
+}
+
+func expandWord(word string, isFirst bool) string {
+	switch {
+	// "St" abbreviates all of these words, so they share the form that is usual in their position.
+	case word == "st" || word == "saint" || word == "sankt" || word == "street":
+		if isFirst {
+			return "saint"
+		}
+		return "street"
+	case strings.HasSuffix(word, "str"): // German: "Hauptstr." is "Hauptstraße".
+		return word + "asse"
+	case expansionByAbbreviation[word] != "":
+		return expansionByAbbreviation[word]
+	default:
+		return word
+	}
+}
+
+// buildAreaKey expands no abbreviation, because state codes such as CT and NE look like them.
+func buildAreaKey(name string) string {
+	return strings.ReplaceAll(taxonomy.NormalizeText(name), " ", "")
+}

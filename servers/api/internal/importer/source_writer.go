@@ -1,0 +1,145 @@
+package importer
+
+import (
+	"crypto/sha256"
+	"encoding/binary"
+	"encoding/json"
+	"fmt"
+	"maps"
+	"slices"
+	"sync"
+
+	"github.com/ringsaturn/tzf"
+
+	"saybite/internal/bulk"
+	"saybite/internal/geo"
+	"saybite/internal/geocoding"
+	"saybite/internal/importer/formats"
+)
+
+// batchSize is the number of rows that one statement reads or writes. It bounds memory use.
+const batchSize = 5_000
+
+const causeDuplicateID formats.SkipCause = "duplicate id"
+
+// loadTimeZoneFinder is lazy, because decoding the zone boundaries is slow and the server never needs them.
+var loadTimeZoneFinder = sync.OnceValues(tzf.NewDefaultFinder)
+
+// sourceRow is a row of the source_records table.
+type sourceRow struct {
+	DatasetID int32
+	TileID    int32
+	// Content is a sourceContent in JSON.
+	Content []byte
+}
+
+// sourceContent has either a Restaurant with its ID, or a Landmark.
+type sourceContent struct {
+	ID         uint64            `json:"id,omitempty"`
+	Restaurant *formats.Record   `json:"restaurant,omitempty"`
+	Landmark   *formats.Landmark `json:"landmark,omitempty"`
+}
+
+// sourceWriter is the formats.Sink that stores a file as the source records of a dataset.
+type sourceWriter struct {
+	tx        bulk.Transaction
+	dataset   Dataset
+	summary   *Summary
+	recordIDs map[uint64]bool
+	tileIDs   map[int32]bool
+	rows      []sourceRow
+}
+
+func newSourceWriter(tx bulk.Transaction, dataset Dataset, summary *Summary) *sourceWriter {
+	return &sourceWriter{tx: tx, dataset: dataset, summary: summary, recordIDs: map[uint64]bool{}, tileIDs: map[int32]bool{}}
+}
+
+func (w *sourceWriter) AddRecord(record formats.Record) error {
+	id := w.computeRecordID(record)
+	if w.recordIDs[id] {
+		w.AddSkippedRecord(formats.SkippedRecord{Position: "id " + record.SourceID, Cause: causeDuplicateID, Detail: fmt.Sprintf("name %q", record.Name)})
+		return nil
+	}
+	w.recordIDs[id] = true
+	position := geo.Point{Lat: record.Lat, Lng: record.Lng}
+	if record.TimeZone == "" {
+		var err error
+		if record.TimeZone, err = findTimeZone(position); err != nil {
+			return err
+		}
+	}
+	record.Address.Country = geocoding.ResolveCountry(record.Address.Country, record.TimeZone)
+	w.summary.RecordCount++
+	return w.addRows(sourceContent{ID: id, Restaurant: &record}, listNearbyTileIDs(position)...)
+}
+
+func (w *sourceWriter) AddLandmark(landmark formats.Landmark) error {
+	position := geo.Point{Lat: landmark.Lat, Lng: landmark.Lng}
+	timeZone, err := findTimeZone(position)
+	if err != nil {
+		return err
+	}
+	landmark.Country = geocoding.ResolveCountry(landmark.Country, timeZone)
+	w.summary.LandmarkCount++
+	return w.addRows(sourceContent{Landmark: &landmark}, getTileID(position))
+}
+
+func (w *sourceWriter) AddSkippedRecord(skipped formats.SkippedRecord) {
+	w.summary.addSkippedRecord(skipped)
+}
+
+// computeRecordID returns an identifier that is the same in every import of the dataset. A record
+// without a SourceID is identified by its name and position, and by its order among equal records.
+func (w *sourceWriter) computeRecordID(record formats.Record) uint64 {
+	if record.SourceID != "" {
+		return hashText(w.dataset.Name + "\n" + record.SourceID)
+	}
+	id := hashText(fmt.Sprintf("%s\n%s\n%.5f,%.5f", w.dataset.Name, record.Name, record.Lat, record.Lng))
+	for w.recordIDs[id] {
+		id++
+	}
+	return id
+}
+
+func (w *sourceWriter) addRows(content sourceContent, tileIDs ...int32) error {
+	encodedContent, err := json.Marshal(content)
+	if err != nil {
+		return fmt.Errorf("encode a source record: %w", err)
+	}
+	for _, tileID := range tileIDs {
+		w.tileIDs[tileID] = true
+		w.rows = append(w.rows, sourceRow{DatasetID: w.dataset.ID, TileID: tileID, Content: encodedContent})
+	}
+	if len(w.rows) < batchSize {
+		return nil
+	}
+	return w.flush()
+}
+
+func (w *sourceWriter) flush() error {
+	rows := w.rows
+	w.rows = nil
+	return bulk.Copy(w.tx, "source_records", []string{"dataset_id", "tile_id", "content"}, rows, func(row sourceRow) []any {
+		return []any{row.DatasetID, row.TileID, row.Content}
+	})
+}
+
+func (w *sourceWriter) listTileIDs() []int32 {
+	return slices.Sorted(maps.Keys(w.tileIDs))
+}
+
+func findTimeZone(position geo.Point) (string, error) {
+	finder, err := loadTimeZoneFinder()
+	if err != nil {
+		return "", fmt.Errorf("load the time zone boundaries: %w", err)
+	}
+	if timeZone := finder.GetTimezoneName(position.Lng, position.Lat); timeZone != "" {
+		return timeZone, nil
+	}
+	return "UTC", nil // The boundaries include the oceans, but have gaps at the edges of the map.
+}
+
+func hashText(text string) uint64 {
+	digest := sha256.Sum256([]byte(text))
+	return binary.BigEndian.Uint64(digest[:])
+}
