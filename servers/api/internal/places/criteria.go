@@ -1,0 +1,71 @@
+package places
+
+import (
+	"slices"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"saybite/internal/api"
+)
+
+// criterion is a part of the request that a place may fail to confirm without being dropped.
+type criterion struct {
+	api.UnmetCriterion
+	// isUnmet counts as false when it is NULL.
+	isUnmet clause.Expr
+}
+
+func listCriteria(request request) []criterion {
+	var criteria []criterion
+	addCriterion := func(kind api.UnmetKind, isUnmet clause.Expr) {
+		criteria = append(criteria, criterion{api.UnmetCriterion{Kind: kind}, isUnmet})
+	}
+
+	for index, amenity := range request.Amenities {
+		if !slices.Contains(request.Amenities[:index], amenity) {
+			criteria = append(criteria, criterion{
+				api.UnmetCriterion{Kind: api.UnmetKindAmenityUnknown, Amenity: &amenity},
+				gorm.Expr("? <> ALL (amenities)", string(amenity)),
+			})
+		}
+	}
+	if len(listHoursConditions(request)) > 0 {
+		addCriterion(api.UnmetKindHoursUnknown, hasUnknownHours)
+	}
+	if request.MinRating != nil {
+		addCriterion(api.UnmetKindRatingUnknown, gorm.Expr("rating IS NULL"))
+	}
+	if request.MaxPriceLevel != nil || request.MinPriceLevel != nil {
+		addCriterion(api.UnmetKindPriceUnknown, gorm.Expr("price_level IS NULL"))
+	}
+	if request.MaxPriceLevel != nil {
+		addCriterion(api.UnmetKindPriceTooHigh, gorm.Expr("price_level > ?", *request.MaxPriceLevel))
+	}
+	if request.MinPriceLevel != nil {
+		addCriterion(api.UnmetKindPriceTooLow, gorm.Expr("price_level < ?", *request.MinPriceLevel))
+	}
+	if request.OpenAt == nil {
+		addCriterion(api.UnmetKindClosedNow, gorm.Expr("NOT ?", matchOpenNow(request.now)))
+	}
+	return criteria
+}
+
+// buildUnmetBits returns an integer whose bit N is set when criteria[N] is unmet.
+func buildUnmetBits(criteria []criterion) clause.Expr {
+	bits := make([]clause.Expr, len(criteria))
+	for index, criterion := range criteria {
+		bits[index] = gorm.Expr("CASE WHEN ? THEN ? ELSE 0 END", criterion.isUnmet, 1<<index)
+	}
+	return buildSum(bits...)
+}
+
+func decodeUnmetBits(unmetBits int, criteria []criterion) []api.UnmetCriterion {
+	unmetCriteria := []api.UnmetCriterion{}
+	for index, criterion := range criteria {
+		if unmetBits&(1<<index) != 0 {
+			unmetCriteria = append(unmetCriteria, criterion.UnmetCriterion)
+		}
+	}
+	return unmetCriteria
+}

@@ -1,0 +1,77 @@
+package places
+
+import (
+	"strings"
+
+	"github.com/lib/pq"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"saybite/internal/geo"
+)
+
+// The functions of this package that return a clause.Expr build SQL over one row of the places
+// table. Every value of a request is a bound parameter.
+
+// joinExpressions puts operator between operands. It returns emptyValue when there are none.
+func joinExpressions(operands []clause.Expr, operator, emptyValue string) clause.Expr {
+	if len(operands) == 0 {
+		return gorm.Expr(emptyValue)
+	}
+	variables := make([]any, len(operands))
+	for index, operand := range operands {
+		variables[index] = operand
+	}
+	return gorm.Expr("(?"+strings.Repeat(" "+operator+" ?", len(operands)-1)+")", variables...)
+}
+
+func matchAll(conditions ...clause.Expr) clause.Expr {
+	return joinExpressions(conditions, "AND", "TRUE")
+}
+
+func matchAny(conditions ...clause.Expr) clause.Expr {
+	return joinExpressions(conditions, "OR", "FALSE")
+}
+
+func buildSum(terms ...clause.Expr) clause.Expr {
+	return joinExpressions(terms, "+", "0")
+}
+
+// bindFloat casts value, because PostgreSQL types a parameter beside an integer as an integer.
+func bindFloat(value float64) clause.Expr {
+	return gorm.Expr("?::float8", value)
+}
+
+func matchAnySearchTerm(terms []string) clause.Expr {
+	return gorm.Expr("search_terms && ?", bindTexts(terms))
+}
+
+// matchAllSearchTerms omits the operator for no terms, with which it would scan the whole index.
+func matchAllSearchTerms(terms []string) clause.Expr {
+	if len(terms) == 0 {
+		return matchAll()
+	}
+	return gorm.Expr("search_terms @> ?", bindTexts(terms))
+}
+
+// bindTexts returns one array parameter. GORM would expand a plain slice into a list.
+func bindTexts[Text ~string](texts []Text) pq.StringArray {
+	return convertStrings[string](texts)
+}
+
+// buildDistanceM is geo.ComputeDistanceM in SQL.
+func buildDistanceM(origin geo.Point) clause.Expr {
+	return gorm.Expr(
+		`? * asin(sqrt(sin(radians(lat - ?) / 2) ^ 2 + cos(radians(?)) * cos(radians(lat)) * sin(radians(lng - ?) / 2) ^ 2))`,
+		bindFloat(2*geo.EarthRadiusM), origin.Lat, origin.Lat, origin.Lng,
+	)
+}
+
+// matchCoveringCells selects a superset of the circle through the index.
+func matchCoveringCells(center geo.Point, radiusM float64) clause.Expr {
+	return gorm.Expr("cell_ids && ?", pq.Int32Array(geo.ListCoveringCellIDs(center, radiusM)))
+}
+
+func matchCircle(center geo.Point, radiusM float64) clause.Expr {
+	return matchAll(matchCoveringCells(center, radiusM), gorm.Expr("? <= ?", buildDistanceM(center), radiusM))
+}

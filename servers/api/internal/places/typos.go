@@ -1,0 +1,78 @@
+package places
+
+import (
+	"math"
+	"slices"
+	"strings"
+	"unicode/utf8"
+
+	"github.com/hbollon/go-edlib"
+	"gorm.io/gorm"
+
+	"saybite/internal/taxonomy"
+)
+
+const (
+	// A shorter name is one edit away from too many unrelated words.
+	minLengthForOneEdit  = 6
+	minLengthForTwoEdits = 10
+	// typoKeyLength is the number of leading letters that the typo terms are built from.
+	typoKeyLength = 5
+)
+
+var soundAlikeReplacer = strings.NewReplacer("ph", "f", "ee", "i", "oo", "u", "c", "k", "q", "k", "x", "ks", "y", "i", "z", "s")
+
+// findSimilarNames returns the names in the search area with the fewest edits from the search text.
+// It ignores the request's filters, so that a closed restaurant is not replaced by a similar name.
+func findSimilarNames(db *gorm.DB, request request) ([]string, error) {
+	textKey := taxonomy.BuildNameKey(request.subject.NameText)
+	isCandidate := matchAll(matchAnyNameTerm(buildTypoTerms(textKey)), matchCircle(request.origin, request.radiusM))
+	var candidates []string
+	if err := db.Raw("SELECT DISTINCT name FROM places WHERE ?", isCandidate).Scan(&candidates).Error; err != nil {
+		return nil, err
+	}
+
+	var similarNames []string
+	lowestEditCount := math.MaxInt
+	for _, name := range candidates {
+		for _, nameKey := range append(listPrefixKeys(name), taxonomy.BuildNameKey(name)) {
+			editCount := edlib.OSADamerauLevenshteinDistance(foldSpelling(textKey), foldSpelling(nameKey))
+			if editCount > min(lowestEditCount, getMaxEditCount(textKey, nameKey)) {
+				continue
+			}
+			if editCount < lowestEditCount {
+				similarNames, lowestEditCount = nil, editCount
+			}
+			similarNames = append(similarNames, name)
+		}
+	}
+	return similarNames, nil
+}
+
+func getMaxEditCount(textKey, nameKey string) int {
+	switch length := max(utf8.RuneCountInString(textKey), utf8.RuneCountInString(nameKey)); {
+	case length >= minLengthForTwoEdits:
+		return 2
+	case length >= minLengthForOneEdit:
+		return 1
+	default:
+		return 0
+	}
+}
+
+// foldSpelling gives one spelling to letters that sound alike, which a speech recognizer confuses.
+func foldSpelling(key string) string {
+	return string(slices.Compact([]rune(soundAlikeReplacer.Replace(key))))
+}
+
+// buildTypoTerms returns the leading letters of key with each letter but the first deleted in turn.
+// Two keys share a term when they have the same initial and at most one edit in those letters.
+func buildTypoTerms(key string) []string {
+	// The padding lets a short key share a term with the same key plus one letter.
+	letters := []rune(foldSpelling(key) + strings.Repeat(" ", typoKeyLength))[:typoKeyLength]
+	terms := make([]string, 0, typoKeyLength-1)
+	for index := 1; index < typoKeyLength; index++ {
+		terms = append(terms, typoKeyMarker+string(letters[:index])+string(letters[index+1:]))
+	}
+	return terms
+}
