@@ -46,7 +46,7 @@ function matchesQuery(place: Place, query: PlaceQuery): boolean {
 }
 
 function matchesText(place: Place, text: string): boolean {
-  const terms = [place.name, ...place.types.flatMap(type => type.split('_', 1))];
+  const terms = [place.name, ...place.types];
   return terms.some(term => normalizeText(text).includes(normalizeText(term)));
 }
 

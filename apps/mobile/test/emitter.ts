@@ -7,6 +7,7 @@ export function createEmitter<Value>() {
         listeners.delete(listener);
       };
     },
+    hasListeners: () => listeners.size > 0,
     emit: (value: Value) => listeners.forEach(listener => listener(value)),
   };
 }

@@ -30,6 +30,7 @@ export function createFakeTranscriber() {
     ...transcriber,
     /** True from `start` until `release`. */
     isAcquired: () => isAcquired,
+    hasListeners: results.hasListeners,
     emitLevel: levels.emit,
     emitResult: results.emit,
     emitPartial(text: string) {

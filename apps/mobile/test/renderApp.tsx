@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { ComponentType, PropsWithChildren } from 'react';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../src/App';
@@ -22,12 +23,16 @@ export async function renderApp(options?: FakeServiceOptions): Promise<FakeServi
   return services;
 }
 
-export async function launchApp(services: Services): Promise<void> {
+export async function launchApp(
+  services: Services,
+  wrapper?: ComponentType<PropsWithChildren>,
+): Promise<void> {
   installFakeClock();
   render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
       <App services={services} />
     </SafeAreaProvider>,
+    { wrapper },
   );
   await advanceApp();
 }

@@ -17,3 +17,17 @@ export function resolveAfter(delayMs: number): Promise<void> {
 export function createPendingPromise(): Promise<never> {
   return new Promise(() => {});
 }
+
+/** Makes every call of `mock` wait for `beforeCall`, then run the current implementation. */
+export function interceptCalls<Result, Parameters extends unknown[]>(
+  mock: jest.Mock<Promise<Result>, Parameters>,
+  beforeCall: () => Promise<void>,
+): void {
+  const implementation = mock.getMockImplementation();
+  if (!implementation) {
+    throw new Error('mock has no implementation to intercept');
+  }
+  mock.mockImplementation((...parameters) =>
+    beforeCall().then(() => implementation(...parameters)),
+  );
+}

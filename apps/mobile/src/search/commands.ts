@@ -4,6 +4,7 @@ import {
   findByPartialName,
   selectByNumber,
   selectByProperty,
+  selectByRank,
   type Selection,
 } from './resultReferences';
 import { normalizeText } from './text';
@@ -28,7 +29,7 @@ export interface CommandContext {
 // The patterns match normalized text, which has no apostrophes or other punctuation.
 
 const LEADING_FILLER =
-  /^(?:(?:ok|okay|alright|um+|uh+|oh|hmm+|hey|well|so|and|yes|yeah|sure|actually|maybe|just|please|saybite|lets|ill|well|(?:can|could|would|will) (?:you|we|i)|(?:i|we) (?:want|need|would like)(?: to)?|id like(?: to)?|i think) )+/;
+  /^(?:(?:ok|okay|alright|um+|uh+|oh|hmm+|hey|well|so|and|yes|yeah|sure|actually|maybe|just|please|saybite|lets|ill|(?:can|could|would|will) (?:you|we|i)|(?:i|we) (?:want|need|would like)(?: to)?|id like(?: to)?|i think) )+/;
 const TRAILING_FILLER = /(?: (?:please|thanks|thank you|then|for me|sounds (?:good|great)))+$/;
 
 const CONFIRMATION = /^(?:yes|yeah|yep|sure|ok|okay|please|go|go ahead|do it|sounds good)$/;
@@ -75,7 +76,7 @@ const RESULT_COMMANDS: [ResultAction, RegExp][] = [
     /^(?:(?:get |give |show |start )?(?:me )?(?:directions|navigation)|navigate|(?:take|bring|get|drive|walk) (?:me|us)(?= to | there$)|(?:go|head|drive|walk)(?= to | there$))(?: (?:to|for))?(?: (.+))?$/,
   ],
   ['directions', /^open(?: up)? (.+)$/],
-  ['details', /^show(?: me)? ((?:number|option|result) .+|the \w+ one)$/],
+  ['details', /^(?:show(?: me)?|what about) ((?:number|option|result) .+|the \w+ one)$/],
 ];
 
 /** Verbs that introduce a choice as often as a new craving: "go with Kumo", "go with sushi". */
@@ -106,7 +107,7 @@ export function findPossibleChoice(
 /** Returns the command that the server found in a transcript, if any. */
 export function getIntentCommand(intent: Intent, { results }: CommandContext): Command | null {
   if (intent.command === 'open' && intent.commandIndex !== null) {
-    return createCommand('directions', selectByNumber(String(intent.commandIndex), results));
+    return createCommand('directions', selectByRank(intent.commandIndex, results));
   }
   return intent.command === 'show_map' ? { action: 'show_map' } : null;
 }
@@ -128,9 +129,11 @@ function parseResultCommand(text: string, context: CommandContext): Command | nu
 /** Resolves the object of a verb such as "call". */
 function selectObject(phrase: string, context: CommandContext): Selection | null {
   const { results } = context;
-  const result = PRONOUN.test(phrase) ? getCurrentResult(context) : findByFullName(phrase, results);
+  if (PRONOUN.test(phrase)) {
+    return selectCurrentResult(context);
+  }
   return (
-    toSelection(result) ??
+    toSelection(findByFullName(phrase, results)) ??
     selectByNumber(phrase, results) ??
     selectByProperty(phrase, results) ??
     toSelection(findByPartialName(phrase, results))
@@ -151,11 +154,11 @@ function parseChoice(text: string, { results, isSpoken }: CommandContext): Comma
 }
 
 /** Returns the result that "there" or "them" refers to. */
-function getCurrentResult({ results, offeredCommand }: CommandContext): RankedResult | undefined {
+function selectCurrentResult({ results, offeredCommand }: CommandContext): Selection {
   if (offeredCommand && 'result' in offeredCommand) {
-    return offeredCommand.result;
+    return { result: offeredCommand.result };
   }
-  return results.length === 1 ? results[0] : undefined;
+  return results.length > 1 ? { problem: 'Say its number or its name.' } : selectByRank(1, results);
 }
 
 function toSelection(result: RankedResult | undefined): Selection | null {

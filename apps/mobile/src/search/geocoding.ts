@@ -1,7 +1,7 @@
 import type { ApiClient, Coordinates, Place } from '../services/apiTypes';
 import { runWithTimeout } from './cancellation';
 import { calculateDistanceM, pickCoordinates } from './distance';
-import { compactTexts } from './text';
+import { compactTexts, normalizeText } from './text';
 import type { Origin } from './types';
 
 /** The server's limit on a location query. */
@@ -33,15 +33,28 @@ export async function findSpokenOrigin(
   currentOrigin: Origin | null,
   signal: AbortSignal,
 ): Promise<Origin | null> {
-  const [location] =
-    locationQuery === null ? [] : await geocodeLocation(api, locationQuery, currentOrigin, signal);
+  if (locationQuery === null) {
+    return null;
+  }
+  const [location] = await geocodeLocation(api, locationQuery, currentOrigin, signal);
   if (!location) {
     return null;
   }
-  // A distant match may be a namesake of the intended location, so its name includes its area.
   const isDistant =
     currentOrigin === null || calculateDistanceM(currentOrigin, location) > DISTANT_LOCATION_M;
+  if (isDistant && currentOrigin !== null && isLocalName(locationQuery, location)) {
+    return null;
+  }
   const [area] = location.address.split(',');
   const name = compactTexts([location.name, isDistant && area]).join(', ');
   return { ...pickCoordinates(location), name };
+}
+
+/** "Chinatown" or "Main Street" without a city means the one nearby, not a distant namesake. */
+function isLocalName(locationQuery: string, location: Place): boolean {
+  const countWords = (text: string) => normalizeText(text).split(' ').length;
+  return (
+    !location.types.some(type => type === 'city' || type === 'postcode') &&
+    countWords(locationQuery) <= countWords(location.name)
+  );
 }

@@ -1,7 +1,8 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import type { Intent } from '../services/apiTypes';
 import { formatClockTime, formatPriceLevel, formatRadius } from './formatting';
 import { AMENITY_LABELS, DIET_LABELS, formatType } from './labels';
-import { capitalizeFirstLetter, compactTexts } from './text';
+import { capitalizeFirstLetter, compactTexts, splitAlternatives } from './text';
 import type { CompletedSearch, DisplayFormat, RankedResult, SearchRequest } from './types';
 import { describeSharedCriteria } from './unmetCriteria';
 
@@ -71,7 +72,9 @@ function formatTitle({ cuisine, keywords }: Intent): string {
 }
 
 function formatTerm(term: string): string {
-  return formatType(term.replaceAll(' ', '_'));
+  return splitAlternatives(term)
+    .map(text => formatType(text.replaceAll(' ', '_')))
+    .join(' or ');
 }
 
 function getSpokenLocationName(request: SearchRequest | CompletedSearch): string | null {
@@ -92,5 +95,13 @@ function formatPriceRange({ minPriceLevel, maxPriceLevel }: Intent): string | nu
 function formatOpenAt(openAt: string, format: DisplayFormat): string {
   return openAt
     .replace(/^(?!today)[a-z]+day/, capitalizeFirstLetter)
-    .replace(/\d\d:\d\d/, time => `at ${formatClockTime(time, format)}`);
+    .replace(/([01]\d|2[0-3]):[0-5]\d/, time => formatOpenTime(time, format));
+}
+
+/** The server writes "until 11 PM" as the last open minute, `22:59`. */
+function formatOpenTime(clockTime: string, format: DisplayFormat): string {
+  const nextMinute = addMinutes(`1970-01-01T${clockTime}:00Z`, 1).toISOString().slice(11, 16);
+  return /:[25]9$/.test(clockTime)
+    ? `until ${formatClockTime(nextMinute, format)}`
+    : `at ${formatClockTime(clockTime, format)}`;
 }

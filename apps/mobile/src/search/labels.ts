@@ -33,38 +33,46 @@ export const AMENITY_LABELS: Record<Amenity, string> = {
   alcohol: 'alcohol',
 };
 
-const TYPE_WORD_SPELLINGS = new Map([
+const IRREGULAR_TYPE_LABELS = new Map([
   ['cafe', 'café'],
   ['bbq', 'BBQ'],
-  ['crepe', 'crêpe'],
+  ['crepe', 'crêpes'],
+  ['sandwich', 'sandwiches'],
+  ['pastry', 'pastries'],
+  ['tex_mex', 'Tex-Mex'],
   ['acai', 'açaí'],
 ]);
 
 /** Types that are stored in the singular but name a food in the plural. */
 const COUNTABLE_TYPES = new Set(
-  `bagel burger burrito cookie crepe cupcake donut dumpling empanada hot_dog kebab noodle pancake
-  pretzel salad smoothie taco waffle wing wrap`.split(/\s+/),
+  `arepa bagel bowl burger burrito cocktail cookie cupcake donut dumpling empanada gyro hot_dog
+  kebab noodle oyster pancake pretzel salad sausage smoothie snack taco waffle wrap`.split(/\s+/),
 );
 
 const PROPER_ADJECTIVES = new Set(
-  `afghan african american arab argentinian armenian asian australian austrian balkan bangladeshi
-  basque bavarian belgian brazilian british burmese cajun cambodian canadian cantonese caribbean
-  chinese colombian creole croatian cuban czech danish dominican dutch eastern egyptian english
-  eritrean ethiopian european filipino french georgian german greek haitian hawaiian hungarian
-  indian indonesian irish israeli italian jamaican japanese jewish korean lao latin lebanese
-  malaysian mediterranean mex mexican middle mongolian moroccan nepalese nigerian pakistani persian
-  peruvian polish portuguese puerto rican russian salvadoran scandinavian sichuan singaporean somali
-  southern spanish swedish swiss syrian taiwanese tex thai tibetan turkish ukrainian uzbek
-  venezuelan vietnamese yemeni`.split(/\s+/),
+  `afghan african albanian american arab argentinian armenian asian australian austrian balkan
+  bangladeshi basque belgian bhutanese bolivian bosnian brazilian british bulgarian burmese cajun
+  californian cambodian canadian cantonese caribbean central chilean chinese colombian costa
+  croatian cuban cypriot czech danish dominican dutch east eastern ecuadorian egyptian eritrean
+  ethiopian european filipino finnish french georgian german ghanaian greek guatemalan guyanese
+  haitian hawaiian himalayan honduran hunan hungarian icelandic indian indonesian iraqi irish
+  israeli italian jamaican japanese jewish kenyan korean kurdish lankan lao latin lebanese
+  lithuanian malaysian mediterranean mexican middle mongolian moroccan nepalese nicaraguan
+  nigerian north norwegian pakistani palestinian panamanian persian peruvian polish portuguese
+  puerto rican romanian russian salvadoran scandinavian senegalese serbian shanghainese sichuan
+  singaporean slovak slovenian somali south southern southwestern spanish sri sudanese surinamese
+  swedish swiss syrian taiwanese tajik thai tibetan trinidadian turkish ukrainian uruguayan
+  uyghur uzbek venezuelan vietnamese west yemeni`.split(/\s+/),
 );
 
-/** Formats a type in snake case: "coffee shop", "burgers", "Middle Eastern". */
+/** Formats a type in snake case: "ice cream", "burgers", "Middle Eastern". */
 export function formatType(type: string): string {
   const words = type
     .split('_')
-    .map(word => TYPE_WORD_SPELLINGS.get(word) ?? word)
     .map(word => (PROPER_ADJECTIVES.has(word) ? capitalizeFirstLetter(word) : word));
-  return words.join(' ') + (COUNTABLE_TYPES.has(type) ? 's' : '');
+  return (
+    IRREGULAR_TYPE_LABELS.get(type) ?? words.join(' ') + (COUNTABLE_TYPES.has(type) ? 's' : '')
+  );
 }
 
 /** A record confirms that a diet is served, never that the whole menu follows it. */

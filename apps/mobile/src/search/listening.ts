@@ -14,6 +14,7 @@ const RELEASE_TIMEOUT_MS = 2000;
 export type Utterance = TranscriptionResult | { status: 'timeout' };
 
 export interface RecordingCallbacks {
+  /** The text has changed, which can also happen after `onStop`. */
   onPartial(transcript: string): void;
   /** Listening has ended, and the recognizer's result is pending. */
   onStop(): void;
@@ -72,10 +73,10 @@ function startRecording(transcriber: Transcriber, { onPartial, onStop }: Recordi
     partialTranscript = transcript;
     if (isListening) {
       phaseTimer.start(SILENCE_TIMEOUT_MS, stopListening);
-      onPartial(transcript);
     } else {
       startResultTimer();
     }
+    onPartial(transcript);
   }
 
   function handleResult(result: Utterance) {

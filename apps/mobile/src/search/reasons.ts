@@ -1,7 +1,7 @@
 import type { Amenity, Intent, Place } from '../services/apiTypes';
 import { splitAddress } from './formatting';
 import { AMENITY_LABELS, formatDietOptions, formatType, getSpecificTypes } from './labels';
-import { capitalizeFirstLetter, compactTexts, normalizeText } from './text';
+import { capitalizeFirstLetter, compactTexts, normalizeText, splitAlternatives } from './text';
 import type { Candidate, RankedResult } from './types';
 import { describeOwnCriteria } from './unmetCriteria';
 
@@ -45,7 +45,7 @@ function describeMatch(candidate: Candidate, others: Candidate[], intent: Intent
   if (others.length === 0) {
     const traits =
       confirmations.length > 0 ? confirmations : [category, getTraits(place, intent)[0]];
-    return compactTexts(traits).join(', ');
+    return joinFacts(traits);
   }
   const superlative = findSuperlative(candidate, others, intent);
   if (superlative !== null && confirmations.length === 0) {
@@ -54,12 +54,19 @@ function describeMatch(candidate: Candidate, others: Candidate[], intent: Intent
     return reason.length <= MAX_LINE_LENGTH ? reason : `${superlative} ${scope}`;
   }
   const distinction = superlative ?? findDistinction(candidate, others, intent);
-  return `${confirmations[0] ?? category}, ${distinction}`;
+  return joinFacts([confirmations[0] ?? category, distinction]);
+}
+
+/** Separates `facts` with commas, except in "Ramen on Oak St". */
+function joinFacts(facts: (string | undefined)[]): string {
+  return compactTexts(facts).join(', ').replace(', on ', ' on ');
 }
 
 /** Returns the type of `place` that the request names, else its most specific type. */
 function getMatchedType(place: Place, { cuisine, keywords }: Intent): string {
-  const terms = compactTexts([cuisine, ...keywords]).map(toSingularTerm);
+  const terms = compactTexts([cuisine, ...keywords])
+    .flatMap(splitAlternatives)
+    .map(toSingularTerm);
   const types = getSpecificTypes(place);
   return types.find(type => terms.includes(toSingularTerm(type))) ?? types[0] ?? 'restaurant';
 }

@@ -24,8 +24,6 @@ export interface Reply {
   offeredCommand?: Command;
 }
 
-export const CHOICE_QUESTION = 'Which one?';
-
 export function createOutcomeReply(
   outcome: SearchOutcome,
   now: Date,
@@ -74,7 +72,7 @@ function createResultsReply(
   ]);
   return {
     statement,
-    ...(onlyResult ? offerDirections(onlyResult) : { question: CHOICE_QUESTION }),
+    ...(onlyResult ? offerDirections(onlyResult) : { question: 'Which one?' }),
   };
 }
 

@@ -52,6 +52,11 @@ const PROPERTIES: Property[] = [
   { pattern: /^(last|bottom)$/, getSortKey: result => -result.rank, dataName: 'rank' },
 ];
 
+export function selectByRank(rank: number, results: RankedResult[]): Selection {
+  const result = results[rank - 1];
+  return result ? { result } : { problem: describeResultCount(results.length) };
+}
+
 // Every `phrase` below is normalized text.
 
 /** Resolves "number two", "the second one" or "2". */
@@ -59,11 +64,7 @@ export function selectByNumber(phrase: string, results: RankedResult[]): Selecti
   const [, label, word = ''] = NUMBER_REFERENCE.exec(phrase) ?? [];
   // Without "number", a homophone is an ordinary word and a large number may be a name.
   const rank = label ? HOMOPHONES.get(word) ?? parseNumber(word) : parseNumber(word);
-  if (rank === null || (!label && rank > CARDINALS.length)) {
-    return null;
-  }
-  const result = results[rank - 1];
-  return result ? { result } : { problem: describeResultCount(results.length) };
+  return rank === null || (!label && rank > CARDINALS.length) ? null : selectByRank(rank, results);
 }
 
 /** Resolves "the closest one", "the cheapest" or "the last one". */

@@ -58,7 +58,6 @@ export function createStores(services: Services, presenter: Presenter): Stores {
     },
     stop() {
       unsubscribe?.();
-      location.setQuery('');
       session.resetSession();
     },
   };

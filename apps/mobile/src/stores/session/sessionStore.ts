@@ -33,6 +33,7 @@ export interface SessionStore extends ReadonlyStore<SessionState> {
   retrySearch(): void;
   widenSearch(): void;
   showMoreResults(): void;
+  /** Discards the search, and any text left in its location field. */
   resetSession(): void;
   /** `app` defaults to the preferred maps app. */
   openDirections(place: Place, app?: MapsApp): void;
@@ -98,6 +99,7 @@ export function createSessionStore(dependencies: SessionDependencies): SessionSt
     resetSession() {
       cancelTurn();
       store.setState(INITIAL_STATE);
+      dependencies.location.setQuery('');
     },
     openDirections: (place, app) => runTurn(turn => openDirections(turn, place, app)),
     callPlace: place => runTurn(turn => callPlace(turn, place)),

@@ -4,13 +4,18 @@ import { createPrefetcher, type Prefetcher } from '../../search/prefetch';
 import type { Reply } from '../../search/replies';
 import type { ResultsOutcome } from '../../search/types';
 import { selectVoiceAvailability } from '../deviceStore';
-import { getSessionRequest, type SettledSession } from '../sessionTypes';
+import {
+  getSessionRequest,
+  isVoiceInputSession,
+  type SettledSession,
+  type VoiceInputSession,
+} from '../sessionTypes';
 import { showNotice, showOutcome, startSearch } from './searching';
 import { handleTranscript, isSearchTranscript, showVoiceError } from './transcriptHandler';
 import type { Turn } from './turns';
 
 /** The time that prefetched results wait for the recognizer's final transcript. */
-export const EARLY_RESULTS_DELAY_MS = 50;
+const EARLY_RESULTS_DELAY_MS = 50;
 
 /** Listens after a tap or a deep link, and handles what the user says. */
 export async function listenForRequest(turn: Turn): Promise<Reply | null> {
@@ -61,24 +66,26 @@ export function showVoiceUnavailable(turn: Turn): Reply {
 /** Records an utterance and mirrors its progress in the session. */
 async function recordUtterance(turn: Turn, callbacks: RecordingCallbacks): Promise<Utterance> {
   const previous = getSessionBeforeListening(turn);
-  let partialTranscript = '';
-  const showStatus = (status: 'listening' | 'transcribing') =>
-    turn.setState({ session: { status, partialTranscript, previous } });
-
-  showStatus('listening');
+  turn.setState({ session: { status: 'listening', partialTranscript: '', previous } });
   const utterance = await turn.audio.recordUtterance(turn.signal, {
-    onPartial(transcript) {
-      partialTranscript = transcript;
-      showStatus('listening');
-      callbacks.onPartial(transcript);
+    onPartial(partialTranscript) {
+      updateVoiceInput(turn, { partialTranscript });
+      callbacks.onPartial(partialTranscript);
     },
     onStop() {
-      showStatus('transcribing');
+      updateVoiceInput(turn, { status: 'transcribing' });
       callbacks.onStop();
     },
   });
   throwIfAborted(turn.signal);
   return utterance;
+}
+
+function updateVoiceInput(turn: Turn, changes: Partial<VoiceInputSession>): void {
+  const { session } = turn.getState();
+  if (isVoiceInputSession(session)) {
+    turn.setState({ session: { ...session, ...changes } });
+  }
 }
 
 /** Listening again dismisses an earlier voice error. */

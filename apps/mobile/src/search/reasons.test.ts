@@ -1,0 +1,105 @@
+import fc from 'fast-check';
+import { NEW_YORK } from '../../dev/fixedPlaces';
+import { placeListArbitrary, PROPERTY_SEED } from '../../test/arbitraries';
+import { buildIntent, buildResults, type PlaceOverrides } from '../../test/builders';
+import type { Intent } from '../services/apiTypes';
+import { calculateDistanceM } from './distance';
+import { explainCandidates } from './reasons';
+
+/** Explains ramen places, each farther than the last unless it has its own `distanceM`. */
+function explainPlaces(places: PlaceOverrides[], intent: Partial<Intent> = {}) {
+  const candidates = buildResults(
+    ...places.map((place, index) => ({ types: ['ramen'], distanceM: 100 * (index + 1), ...place })),
+  );
+  return explainCandidates(candidates, buildIntent({ cuisine: 'ramen', ...intent }));
+}
+
+function getReasons(places: PlaceOverrides[], intent?: Partial<Intent>): string[] {
+  return explainPlaces(places, intent).map(result => result.reason);
+}
+
+test('each result gets the comparison that it wins', () => {
+  const reasons = getReasons([
+    { rating: 4.4, priceLevel: 2 },
+    { rating: 4.7, priceLevel: 2 },
+    { rating: 4.1, priceLevel: 1 },
+  ]);
+  expect(reasons).toEqual([
+    'Closest ramen of the three',
+    'Top-rated ramen of the three',
+    'Cheapest ramen of the three',
+  ]);
+});
+
+test('a place is not top-rated among unrated places', () => {
+  expect(getReasons([{}, { rating: 4.9 }, {}])[1]).not.toMatch(/top-rated/i);
+});
+
+test('a tied rating is not the top rating', () => {
+  expect(getReasons([{ rating: 4.5 }, { rating: 4.5 }]).join()).not.toMatch(/top-rated/i);
+});
+
+test('records without ratings, prices and hours differ by their other facts', () => {
+  const reasons = getReasons([
+    {},
+    { amenities: ['outdoor_seating'] },
+    { address: '12 Oak St, Boston' },
+  ]);
+  expect(reasons).toEqual([
+    'Closest ramen of the three',
+    'Ramen, outdoor seating',
+    'Ramen on Oak St',
+  ]);
+});
+
+test('a fact that the others share does not serve as the difference', () => {
+  const place: PlaceOverrides = { amenities: ['takeaway'] };
+  expect(getReasons([place, place, place])[1]).toBe('Ramen, second closest');
+});
+
+test('a dish that the record does not list is never claimed', () => {
+  const reasons = getReasons([{ types: ['thai'] }, { types: ['thai'] }], { cuisine: 'pad thai' });
+  expect(reasons[0]).toBe('Closest Thai of the two');
+});
+
+test('a confirmed diet is stated as options', () => {
+  const grill: PlaceOverrides = { types: ['grill'], dietary: ['vegan'] };
+  expect(getReasons([grill], { cuisine: null, dietary: ['vegan'] })).toEqual(['Vegan options']);
+});
+
+test('a confirmed amenity comes before the comparison', () => {
+  const place: PlaceOverrides = { amenities: ['drive_through'] };
+  expect(getReasons([place, place], { amenities: ['drive_through'] })[0]).toBe(
+    'Drive-thru, closest',
+  );
+});
+
+test('unmet criteria replace the reason with a warning', () => {
+  const unmetCriteria: PlaceOverrides['unmetCriteria'] = [
+    { kind: 'amenity_unknown', amenity: 'drive_through' },
+    { kind: 'price_too_high' },
+  ];
+  expect(explainPlaces([{}, { unmetCriteria }])[1]).toMatchObject({
+    reason: 'Drive-thru not confirmed · Pricier than you asked',
+    isReasonWarning: true,
+  });
+});
+
+test('a criterion that all results fail is left to the header', () => {
+  const place: PlaceOverrides = { unmetCriteria: [{ kind: 'price_unknown' }] };
+  expect(explainPlaces([place, place, place]).filter(result => result.isReasonWarning)).toEqual([]);
+});
+
+test('any three matching places get three different reasons', () => {
+  const property = fc.property(placeListArbitrary, places => {
+    const reasons = getReasons(
+      places.slice(0, 3).map(place => ({
+        ...place,
+        distanceM: calculateDistanceM(NEW_YORK, place),
+        unmetCriteria: [],
+      })),
+    );
+    expect([...new Set(reasons)]).toEqual(reasons);
+  });
+  fc.assert(property, { seed: PROPERTY_SEED });
+});
