@@ -9,6 +9,8 @@ import (
 const (
 	// maximumValueLength is four times OpenStreetMap's limit, for values with full day names.
 	maximumValueLength = 1020
+	// typicalTokenCount is a constant capacity, which keeps the tokens of most values on the stack.
+	typicalTokenCount = 48
 	// maximumHour allows the grammar's times past midnight, such as 26:00.
 	maximumHour = 48
 	noonMinute  = 12 * MinutesPerHour
@@ -24,7 +26,7 @@ func Parse(value string) (Schedule, error) {
 	if len(value) > maximumValueLength {
 		return nil, fmt.Errorf("value has %d bytes, and the limit is %d", len(value), maximumValueLength)
 	}
-	tokens, err := tokenize(value)
+	tokens, err := appendTokens(make([]token, 0, typicalTokenCount), value)
 	if err != nil {
 		return nil, err
 	}
@@ -155,7 +157,7 @@ func (p *parser) parseSpans() ([]Interval, error) {
 		}
 		next := p.tokens
 		if !p.accept(tokenTime, tokenDash, tokenTime) {
-			return spans, nil
+			return mergeIntervals(spans), nil
 		}
 		span, err := buildSpan(next[0], next[2])
 		if err != nil {

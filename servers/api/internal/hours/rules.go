@@ -30,7 +30,7 @@ const (
 type rule struct {
 	weekdays    weekdaySet
 	hasSelector bool
-	// spans count minutes since the start of each selected day.
+	// spans are ordered and disjoint, and count minutes since the start of each selected day.
 	spans []Interval
 	state ruleState
 	// isAdditional is true after a comma. Such a rule extends earlier rules instead of replacing them.
@@ -67,14 +67,14 @@ func (w *week) applyRule(applied rule) {
 		case isReplacement:
 			w.spansByDay[dayIndex] = applied.spans
 		default:
-			w.spansByDay[dayIndex] = slices.Concat(spans, applied.spans)
+			w.spansByDay[dayIndex] = uniteSpans(spans, applied.spans)
 		}
 	}
 }
 
 func (w *week) addWeek(other week) {
 	for dayIndex, spans := range other.spansByDay {
-		w.spansByDay[dayIndex] = mergeIntervals(slices.Concat(w.spansByDay[dayIndex], spans))
+		w.spansByDay[dayIndex] = uniteSpans(w.spansByDay[dayIndex], spans)
 	}
 	w.specifiedDays |= other.specifiedDays
 	w.unknownDays |= other.unknownDays
@@ -103,6 +103,14 @@ func (w *week) buildSchedule() (Schedule, error) {
 	default:
 		return nil, errors.New("no opening time is given")
 	}
+}
+
+// uniteSpans modifies neither argument, because the days of one rule share their spans.
+func uniteSpans(first, second []Interval) []Interval {
+	if len(first) == 0 {
+		return second
+	}
+	return mergeIntervals(slices.Concat(first, second))
 }
 
 func subtractSpans(spans, closures []Interval) []Interval {

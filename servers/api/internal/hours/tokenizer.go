@@ -82,12 +82,11 @@ func buildTokensByWord() map[string]token {
 	return tokens
 }
 
-// tokenize splits value into tokens, of which the last is a tokenEnd.
-func tokenize(value string) ([]token, error) {
-	tokens := make([]token, 0, len(value)/2+1)
+// appendTokens appends the tokens of value, of which the last is a tokenEnd.
+func appendTokens(tokens []token, value string) ([]token, error) {
 	remainder := strings.ToLower(value)
 	for {
-		remainder = strings.TrimLeftFunc(remainder, unicode.IsSpace)
+		remainder = strings.TrimSpace(remainder)
 		if remainder == "" {
 			return append(tokens, token{kind: tokenEnd}), nil
 		}
@@ -150,7 +149,7 @@ func scanTime(text string) token {
 		return token{}
 	}
 
-	suffix := strings.TrimLeftFunc(remainder, unicode.IsSpace)
+	suffix := strings.TrimSpace(remainder)
 	if meridiem := findPrefix(suffix, "am", "pm", "a.m", "p.m"); meridiem != "" {
 		remainder = suffix[len(meridiem):]
 		if meridiem[0] == 'a' && hour == 12 {
@@ -172,7 +171,12 @@ func findPrefix(text string, prefixes ...string) string {
 }
 
 func takeWhile(text string, predicate func(rune) bool) string {
-	return text[:len(text)-len(strings.TrimLeftFunc(text, predicate))]
+	for index, character := range text {
+		if !predicate(character) {
+			return text[:index]
+		}
+	}
+	return text
 }
 
 func isDigit(character rune) bool {

@@ -15,6 +15,7 @@ var usLocalityPattern = regexp.MustCompile(`^(.+), ([^,]+), ([A-Z]{2})(?:,? (\d{
 
 // completeAddress derives StreetLine from HouseNumber and Street, or those two from StreetLine.
 func completeAddress(address Address) Address {
+	address.State, address.Country = normalizeRegionCode(address.State), normalizeRegionCode(address.Country)
 	if address.StreetLine == "" && address.Street != "" {
 		parts := []string{address.HouseNumber, address.Street}
 		if slices.Contains(streetFirstCountries, address.Country) {
@@ -28,6 +29,14 @@ func completeAddress(address Address) Address {
 		address.HouseNumber, address.Street = splitHouseNumber(firstPart)
 	}
 	return address
+}
+
+// normalizeRegionCode converts "ny" to "NY", and leaves a full name unchanged.
+func normalizeRegionCode(region string) string {
+	if len(region) == 2 {
+		return strings.ToUpper(region)
+	}
+	return region
 }
 
 // extractLocality moves the city, state and postcode of a full address out of StreetLine.
@@ -65,6 +74,6 @@ func splitHouseNumber(streetLine string) (houseNumber, street string) {
 
 // isHouseNumber matches "12", "12B" and "61-09".
 func isHouseNumber(word string) bool {
-	suffix := strings.TrimLeft(word, "0123456789-/")
-	return len(suffix) <= 1 && strings.ContainsAny(word, "0123456789")
+	suffix := strings.TrimLeft(word, digits+"-/")
+	return len(suffix) <= 1 && strings.ContainsAny(word, digits)
 }

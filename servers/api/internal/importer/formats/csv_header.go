@@ -10,6 +10,8 @@ import (
 	"unicode"
 )
 
+const maximumTitleLineCount = 50
+
 type column int
 
 const (

@@ -1,11 +1,12 @@
 package formats
 
 import (
+	"regexp"
 	"slices"
 	"strings"
+	"sync"
 	"time"
-	// Time zone names must validate on a host without a zone database.
-	_ "time/tzdata"
+	_ "time/tzdata" // Time zone names must validate on a host without a zone database.
 
 	"saybite/internal/api"
 )
@@ -13,33 +14,19 @@ import (
 // nullMarkers are what people and exporters write for an unknown value.
 var nullMarkers = []string{"-", "--", "–", "—", "?", "n/a", "na", "#n/a", "nan", "null", "none", "unknown", `\N`}
 
-// amenitiesByKey maps the normalizeKey form of each amenity, and of its usual synonyms.
-var amenitiesByKey = buildAmenitiesByKey()
+// timeZonePattern excludes what else time.LoadLocation accepts: "Local", other spellings of a file
+// path, and "EST", which has no daylight-saving time.
+var timeZonePattern = regexp.MustCompile(`^(?:UTC|[A-Z]\w+(?:/[A-Z][\w+-]+)+)$`)
 
-func buildAmenitiesByKey() map[string]api.Amenity {
-	amenities := map[string]api.Amenity{
-		"drivethru":            api.AmenityDriveThrough,
-		"patio":                api.AmenityOutdoorSeating,
-		"takeout":              api.AmenityTakeaway,
-		"wheelchairaccessible": api.AmenityWheelchair,
-	}
-	for _, rule := range amenityRules {
-		amenities[normalizeKey(string(rule.amenity))] = rule.amenity
-	}
-	return amenities
-}
+// validTimeZones caches time.LoadLocation, which reads the zone database on every call.
+var validTimeZones sync.Map
 
-// rowConverter converts the rows of one CSV file to records.
+// rowConverter converts CSV rows to records.
 type rowConverter struct {
+	fieldParser
 	header *csvHeader
-	output *emitter
-	cells  []string
-	// validTimeZones caches time.LoadLocation, which reads the zone database on every call.
-	validTimeZones map[string]bool
-}
-
-func newRowConverter(header *csvHeader, output *emitter) *rowConverter {
-	return &rowConverter{header: header, output: output, validTimeZones: map[string]bool{}}
+	// cells is the current row.
+	cells []string
 }
 
 func (c *rowConverter) convertRow(cells []string) (Record, *rejection) {
@@ -59,16 +46,16 @@ func (c *rowConverter) convertRow(cells []string) (Record, *rejection) {
 	if record.TimeZone, reason = c.parseTimeZone(); reason != nil {
 		return Record{}, reason
 	}
-	if record.Hours, reason = c.output.parseHours(c.getValue(columnOpeningHours)); reason != nil {
+	if record.Hours, reason = c.parseHours(c.getValue(columnOpeningHours)); reason != nil {
 		return Record{}, reason
 	}
-	record.SourceID = c.getText(columnID)
+	record.SourceID = c.getCode(columnID)
 	record.Address = c.parseAddress()
 	record.Types = parseTypes(c.getValue(columnTypes))
 	record.Dietary = c.parseDiets()
 	record.Amenities, record.AbsentAmenities = c.parseAmenities()
-	record.Phone = c.output.parseOptionalText("phone", c.getValue(columnPhone), normalizePhone)
-	record.Website = c.output.parseOptionalText("website", c.getValue(columnWebsite), normalizeWebsite)
+	record.Phone = c.parseOptionalText("phone", c.getCode(columnPhone), normalizePhone)
+	record.Website = c.parseOptionalText("website", c.getValue(columnWebsite), normalizeWebsite)
 	return record, nil
 }
 
@@ -102,6 +89,15 @@ func isNullMarker(cell string) bool {
 
 func (c *rowConverter) getText(current column) string {
 	return cleanText(c.getValue(current))
+}
+
+// getCode removes the ".0" that exporters append to a column of digits, such as the postcode.
+func (c *rowConverter) getCode(current column) string {
+	text := c.getText(current)
+	if code, hasFraction := strings.CutSuffix(text, ".0"); hasFraction && strings.Trim(code, digits) == "" {
+		return code
+	}
+	return text
 }
 
 func (c *rowConverter) rejectValue(cause SkipCause, current column, expectation string) *rejection {
@@ -150,13 +146,11 @@ func (c *rowConverter) parseNumbers(record *Record) *rejection {
 
 func (c *rowConverter) parseTimeZone() (string, *rejection) {
 	name := c.getValue(columnTimeZone)
-	if name == "" || c.validTimeZones[name] {
+	if _, isValid := validTimeZones.Load(name); isValid || name == "" {
 		return name, nil
 	}
-	// Go also accepts "Local", and "EST", which has no daylight-saving time.
-	isRegionName := strings.Contains(name, "/") || name == "UTC"
-	if _, err := time.LoadLocation(name); err == nil && isRegionName {
-		c.validTimeZones[name] = true
+	if _, err := time.LoadLocation(name); err == nil && timeZonePattern.MatchString(name) {
+		validTimeZones.Store(name, true)
 		return name, nil
 	}
 	return "", c.rejectValue(CauseInvalidTimeZone, columnTimeZone, "an IANA name such as America/New_York")
@@ -165,12 +159,12 @@ func (c *rowConverter) parseTimeZone() (string, *rejection) {
 func (c *rowConverter) parseAddress() Address {
 	address := Address{
 		StreetLine:   c.getText(columnAddress),
-		HouseNumber:  c.getText(columnHouseNumber),
+		HouseNumber:  c.getCode(columnHouseNumber),
 		Street:       c.getText(columnStreet),
 		Neighborhood: c.getText(columnNeighborhood),
 		City:         c.getText(columnCity),
 		State:        c.getText(columnState),
-		Postcode:     c.getText(columnPostcode),
+		Postcode:     c.getCode(columnPostcode),
 		Country:      c.getText(columnCountry),
 	}
 	// Without a house_number column, the street column includes the number.
@@ -182,12 +176,11 @@ func (c *rowConverter) parseAddress() Address {
 
 func (c *rowConverter) parseDiets() []api.Diet {
 	var diets []api.Diet
-	for _, item := range splitList(c.getValue(columnDietary)) {
-		key := normalizeKey(item)
-		if index := slices.IndexFunc(allDiets, func(diet api.Diet) bool { return normalizeKey(string(diet)) == key }); index >= 0 {
-			diets = appendDistinct(diets, allDiets[index])
+	for item := range splitList(c.getValue(columnDietary)) {
+		if diet, isKnown := dietVocabulary.findValue(item); isKnown {
+			diets = appendDistinct(diets, diet)
 		} else {
-			c.output.ignoreValue(columnDietary.String(), item)
+			c.ignoreValue(columnDietary.String(), item)
 		}
 	}
 	return diets
@@ -195,12 +188,12 @@ func (c *rowConverter) parseDiets() []api.Diet {
 
 // parseAmenities reads a list such as "wifi;no_parking".
 func (c *rowConverter) parseAmenities() (present, absent []api.Amenity) {
-	for _, item := range splitList(c.getValue(columnAmenities)) {
-		key, isAbsent := strings.CutPrefix(normalizeKey(item), "no")
-		amenity, isKnown := amenitiesByKey[key]
+	for item := range splitList(c.getValue(columnAmenities)) {
+		spelling, isAbsent := strings.CutPrefix(item, "no")
+		amenity, isKnown := amenityVocabulary.findValue(spelling)
 		switch {
 		case !isKnown:
-			c.output.ignoreValue(columnAmenities.String(), item)
+			c.ignoreValue(columnAmenities.String(), item)
 		case slices.Contains(present, amenity) || slices.Contains(absent, amenity):
 		case isAbsent:
 			absent = append(absent, amenity)

@@ -2,18 +2,22 @@ package formats
 
 import (
 	"cmp"
-	"encoding/json"
 	"fmt"
+	"strconv"
 
 	"github.com/paulmach/orb"
-	"github.com/paulmach/orb/geojson"
 )
 
-// geoJSONFeature defers decoding the geometry, so that an invalid one costs only its own feature.
 type geoJSONFeature struct {
 	ID         any             `json:"id"`
 	Properties map[string]any  `json:"properties"`
-	Geometry   json.RawMessage `json:"geometry"`
+	Geometry   geoJSONGeometry `json:"geometry"`
+}
+
+// geoJSONGeometry covers every type of geometry, because only the bounding box matters here.
+type geoJSONGeometry struct {
+	Coordinates []any             `json:"coordinates"`
+	Geometries  []geoJSONGeometry `json:"geometries"`
 }
 
 func (d *jsonDocument) readGeoJSONFeatures(output *emitter) error {
@@ -32,7 +36,7 @@ func (d *jsonDocument) readGeoJSONFeatures(output *emitter) error {
 			sourceID: cleanText(cmp.Or(formatProperty(decoded.ID), featureTags.getFirst("@id", "id"))),
 			position: fmt.Sprintf("feature %d", featureCount),
 			tags:     featureTags,
-			center:   computeGeometryCenter(decoded.Geometry),
+			center:   computeCenter(decoded.Geometry.listPoints()),
 		})
 	})
 }
@@ -54,8 +58,8 @@ func formatProperty(value any) string {
 	switch value := value.(type) {
 	case string:
 		return value
-	case json.Number:
-		return value.String()
+	case float64:
+		return strconv.FormatFloat(value, 'f', -1, 64)
 	case bool:
 		if value {
 			return "yes"
@@ -66,15 +70,27 @@ func formatProperty(value any) string {
 	}
 }
 
-// computeGeometryCenter returns nil for a null, empty or invalid geometry.
-func computeGeometryCenter(encoded json.RawMessage) *orb.Point {
-	geometry, err := geojson.UnmarshalGeometry(encoded)
-	if err != nil {
-		return nil
+func (g geoJSONGeometry) listPoints() orb.MultiPoint {
+	points := appendPositions(nil, g.Coordinates)
+	for _, member := range g.Geometries {
+		points = append(points, member.listPoints()...)
 	}
-	bound := geometry.Geometry().Bound()
-	if bound.IsEmpty() {
-		return nil
+	return points
+}
+
+// appendPositions appends every [longitude, latitude] array in coordinates, at any depth.
+func appendPositions(points orb.MultiPoint, coordinates []any) orb.MultiPoint {
+	var position []float64
+	for _, item := range coordinates {
+		switch item := item.(type) {
+		case []any:
+			points = appendPositions(points, item)
+		case float64:
+			position = append(position, item)
+		}
 	}
-	return new(bound.Center())
+	if len(position) < 2 {
+		return points
+	}
+	return append(points, orb.Point(position))
 }

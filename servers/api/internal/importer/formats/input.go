@@ -11,13 +11,13 @@ import (
 	"sync/atomic"
 
 	"golang.org/x/text/encoding"
-	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
 )
 
 const (
 	readBufferSize = 64 << 10
 	gzipSignature  = "\x1f\x8b"
+	byteOrderMark  = "\ufeff"
 )
 
 // inputFile is a file that can be streamed several times, and that tracks the progress.
@@ -67,8 +67,7 @@ func (f *inputFile) openStream(ctx context.Context) (io.ReadCloser, error) {
 		return nil, err
 	}
 	buffered := bufio.NewReaderSize(&trackingReader{ctx, file, &f.readByteCount}, readBufferSize)
-	// An error of Peek recurs on the caller's first read.
-	if signature, _ := buffered.Peek(len(gzipSignature)); string(signature) != gzipSignature {
+	if !startsWith(buffered, gzipSignature) {
 		return readCloser{buffered, file}, nil
 	}
 	decompressed, err := gzip.NewReader(buffered)
@@ -79,14 +78,30 @@ func (f *inputFile) openStream(ctx context.Context) (io.ReadCloser, error) {
 	return readCloser{decompressed, file}, nil
 }
 
-// openText is openStream for UTF-8 text. It removes a byte-order mark, and fails on other encodings.
-func (f *inputFile) openText(ctx context.Context) (io.ReadCloser, error) {
+// textStream is buffered UTF-8 text without a byte-order mark.
+type textStream struct {
+	*bufio.Reader
+	io.Closer
+}
+
+// openText is openStream for text. Reading fails at the first byte that is not UTF-8.
+func (f *inputFile) openText(ctx context.Context) (textStream, error) {
 	stream, err := f.openStream(ctx)
 	if err != nil {
-		return nil, err
+		return textStream{}, err
 	}
-	decoder := transform.Chain(encoding.UTF8Validator, unicode.UTF8BOM.NewDecoder())
-	return readCloser{transform.NewReader(stream, decoder), stream}, nil
+	text := bufio.NewReaderSize(transform.NewReader(stream, encoding.UTF8Validator), readBufferSize)
+	if startsWith(text, byteOrderMark) {
+		// Discarding buffered bytes cannot fail.
+		_, _ = text.Discard(len(byteOrderMark))
+	}
+	return textStream{text, stream}, nil
+}
+
+// startsWith consumes nothing. A read error recurs on the caller's next read.
+func startsWith(reader *bufio.Reader, prefix string) bool {
+	actual, _ := reader.Peek(len(prefix))
+	return string(actual) == prefix
 }
 
 // trackingReader counts the bytes of source and stops when ctx is done.
@@ -109,9 +124,9 @@ func (r *trackingReader) Read(buffer []byte) (int, error) {
 func classifyReadError(err error) error {
 	_, isFileSystemError := errors.AsType[*fs.PathError](err)
 	switch {
-	case err == nil, isFileSystemError, isAnyError(err, context.Canceled, context.DeadlineExceeded):
+	case err == nil, isFileSystemError, errors.Is(err, context.Canceled), errors.Is(err, context.DeadlineExceeded):
 		return err
-	case isAnyError(err, io.EOF, io.ErrUnexpectedEOF):
+	case errors.Is(err, io.EOF), errors.Is(err, io.ErrUnexpectedEOF):
 		return newInvalidFileError("the file is truncated; download or export it again")
 	case errors.Is(err, encoding.ErrInvalidUTF8):
 		return newInvalidFileError("the file is not UTF-8; save it again with the UTF-8 encoding")

@@ -17,7 +17,6 @@ func readJSON(ctx context.Context, file *inputFile, output *emitter) error {
 		}
 		defer stream.Close()
 		document := jsonDocument{decoder: json.NewDecoder(stream), file: file}
-		document.decoder.UseNumber()
 
 		err = document.readMembers(func(key string) error {
 			switch key {

@@ -10,6 +10,7 @@ import (
 )
 
 const (
+	digits            = "0123456789"
 	maximumRating     = 5
 	maximumPriceLevel = 4
 )
@@ -36,6 +37,9 @@ func parseRating(text string) *float64 {
 
 // parseCount reads a whole number such as "1234", "1,234" or "1234.0". It returns nil for any other text.
 func parseCount(text string) *int {
+	if count, err := strconv.ParseUint(text, 10, 31); err == nil {
+		return new(int(count))
+	}
 	if match := groupedIntegerPattern.FindStringSubmatch(text); match != nil {
 		text = normalizeKey(match[1])
 	}
@@ -48,10 +52,14 @@ func parseCount(text string) *int {
 
 // parsePriceLevel reads "2" or "$$". It returns nil for any other text.
 func parsePriceLevel(text string) *int {
-	if level := parseCount(text); level != nil && *level >= 1 && *level <= maximumPriceLevel {
-		return level
+	level := parseCurrencySigns(text)
+	if level == nil {
+		level = parseCount(text)
 	}
-	return parseCurrencySigns(text)
+	if level == nil || *level < 1 || *level > maximumPriceLevel {
+		return nil
+	}
+	return level
 }
 
 // parseCurrencySigns reads "$" to "$$$$" in any currency. It returns nil for any other text.

@@ -85,6 +85,14 @@ var amenityRules = []struct {
 	}},
 }
 
+func listAmenities() []api.Amenity {
+	amenities := make([]api.Amenity, len(amenityRules))
+	for index, rule := range amenityRules {
+		amenities[index] = rule.amenity
+	}
+	return amenities
+}
+
 // isRelevantTag reports whether a tag makes its feature a venue or a landmark.
 func isRelevantTag(key, value string) bool {
 	for _, selector := range venueSelectors {

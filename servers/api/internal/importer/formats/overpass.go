@@ -7,10 +7,10 @@ import (
 	"github.com/paulmach/osm"
 )
 
-// overpassPoint has pointers because "out tags" omits the coordinates.
+// overpassPoint is untyped so that a missing or non-numeric coordinate does not become 0.
 type overpassPoint struct {
-	Lat *float64 `json:"lat"`
-	Lon *float64 `json:"lon"`
+	Lat any `json:"lat"`
+	Lon any `json:"lon"`
 }
 
 // overpassElement covers the output modes "body", "center", "bb" and "geom".
@@ -88,8 +88,10 @@ func (e *overpassElement) listPoints() orb.MultiPoint {
 
 func appendPoints(points orb.MultiPoint, candidates ...overpassPoint) orb.MultiPoint {
 	for _, candidate := range candidates {
-		if candidate.Lat != nil && candidate.Lon != nil {
-			points = append(points, orb.Point{*candidate.Lon, *candidate.Lat})
+		lat, hasLat := candidate.Lat.(float64)
+		lon, hasLon := candidate.Lon.(float64)
+		if hasLat && hasLon {
+			points = append(points, orb.Point{lon, lat})
 		}
 	}
 	return points

@@ -3,10 +3,14 @@ package formats
 import (
 	"bytes"
 	"context"
-	"errors"
 	"fmt"
 	"io"
+	"regexp"
+
+	"golang.org/x/text/encoding"
 )
+
+var jsonArrayPattern = regexp.MustCompile(`^\[\s*\{`)
 
 // ReadFile streams the file at path into sink. It recognizes OpenStreetMap PBF, Overpass JSON,
 // GeoJSON and CSV, each optionally gzipped, by their content. After an error, the caller must
@@ -23,18 +27,23 @@ func ReadFile(ctx context.Context, path string, options Options, sink Sink) (Fil
 
 	output := &emitter{sink: sink}
 	attribution := OpenStreetMapAttribution
-	text := bytes.TrimLeft(prefix, "\ufeff \t\r\n")
+	text := bytes.TrimLeft(prefix, byteOrderMark+" \t\r\n")
 	switch {
 	case len(text) == 0:
 		err = newInvalidFileError("the file is empty")
 	case isPBF(prefix):
 		err = readPBF(ctx, file, output)
-	case text[0] == '{':
-		err = readJSON(ctx, file, output)
-	case text[0] == '<':
-		err = newInvalidFileError("the file is XML or HTML; expected .osm.pbf, Overpass JSON ([out:json]), GeoJSON or CSV")
 	case bytes.HasPrefix(prefix, []byte("PK\x03\x04")):
 		err = newInvalidFileError("the file is a workbook or a ZIP archive; save it as CSV UTF-8, or unpack it")
+	case bytes.Count(prefix, []byte{0}) > len(prefix)/4:
+		// Without a byte-order mark, UTF-16 passes as UTF-8 in which every second byte is NUL.
+		err = classifyReadError(encoding.ErrInvalidUTF8)
+	case text[0] == '{':
+		err = readJSON(ctx, file, output)
+	case jsonArrayPattern.Match(text):
+		err = newInvalidFileError("the file is a JSON array; expected an Overpass reply or a GeoJSON FeatureCollection")
+	case text[0] == '<':
+		err = newInvalidFileError("the file is XML or HTML; expected .osm.pbf, Overpass JSON ([out:json]), GeoJSON or CSV")
 	default:
 		attribution = ""
 		err = readCSV(ctx, file, options.ColumnMapping, output)
@@ -60,14 +69,4 @@ func readPrefix(ctx context.Context, file *inputFile) ([]byte, error) {
 
 func newInvalidFileError(format string, arguments ...any) error {
 	return fmt.Errorf("%w: %s", ErrInvalidFile, fmt.Sprintf(format, arguments...))
-}
-
-// isAnyError reports whether err wraps one of targets.
-func isAnyError(err error, targets ...error) bool {
-	for _, target := range targets {
-		if errors.Is(err, target) {
-			return true
-		}
-	}
-	return false
 }

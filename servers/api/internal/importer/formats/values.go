@@ -2,6 +2,7 @@ package formats
 
 import (
 	"fmt"
+	"iter"
 	"math"
 	"net/url"
 	"slices"
@@ -26,20 +27,23 @@ const (
 
 // cleanText returns value as one line of at most maximumTextLength, without control characters.
 func cleanText(value string) string {
-	if strings.ContainsFunc(value, isUnusualSpace) || strings.Contains(value, "  ") || !utf8.ValidString(value) {
-		words := strings.FieldsFunc(strings.ToValidUTF8(value, ""), func(character rune) bool {
-			return character == ' ' || isUnusualSpace(character)
-		})
-		value = strings.Join(words, " ")
+	if !isPlainASCII(value) {
+		value = strings.Join(strings.FieldsFunc(strings.ToValidUTF8(value, ""), isInvisible), " ")
 	}
 	return strings.TrimSpace(truncateText(value, maximumTextLength))
 }
 
-// isUnusualSpace matches control characters and every kind of space except U+0020.
-func isUnusualSpace(character rune) bool {
-	if character >= ' ' && character <= '~' {
-		return false
+// isPlainASCII reports whether value is printable ASCII without repeated spaces, as most text is.
+func isPlainASCII(value string) bool {
+	for index := range len(value) {
+		if value[index] < ' ' || value[index] > '~' || index > 0 && value[index-1:index+1] == "  " {
+			return false
+		}
 	}
+	return true
+}
+
+func isInvisible(character rune) bool {
 	return unicode.IsControl(character) || unicode.IsSpace(character) || character == '\u200b' || character == '\ufeff'
 }
 
@@ -52,18 +56,15 @@ func truncateText(value string, maximumLength int) string {
 	return string(characters[:min(len(characters), maximumLength)])
 }
 
-// splitList returns the distinct, lower-case items of a list that ";", "," or "|" separates.
-func splitList(value string) []string {
-	var items []string
-	for item := range strings.FieldsFuncSeq(strings.ToLower(value), isListSeparator) {
-		if item = cleanText(item); item != "" {
-			items = appendDistinct(items, item)
-		}
-		if len(items) == maximumTypeCount {
-			break
+// splitList yields the lower-case items of a list such as "thai; noodles" or "['thai', 'noodles']".
+func splitList(value string) iter.Seq[string] {
+	return func(yield func(string) bool) {
+		for item := range strings.FieldsFuncSeq(strings.ToLower(value), isListSeparator) {
+			if item = cleanText(strings.Trim(item, ` []'"`)); item != "" && !yield(item) {
+				return
+			}
 		}
 	}
-	return items
 }
 
 func isListSeparator(character rune) bool {
@@ -71,9 +72,11 @@ func isListSeparator(character rune) bool {
 }
 
 func parseTypes(value string) []string {
-	types := splitList(value)
-	for index, item := range types {
-		types[index] = truncateText(item, maximumTypeLength)
+	var types []string
+	for item := range splitList(value) {
+		if len(types) < maximumTypeCount {
+			types = appendDistinct(types, truncateText(item, maximumTypeLength))
+		}
 	}
 	return types
 }
@@ -120,7 +123,7 @@ func normalizeWebsite(value string) string {
 		value = "https://" + value
 	}
 	parsed, err := url.Parse(value)
-	if err != nil || len(value) > maximumWebsiteLength || !utf8.ValidString(value) {
+	if err != nil || len(value) > maximumWebsiteLength || !utf8.ValidString(value) || strings.ContainsFunc(value, unicode.IsControl) {
 		return ""
 	}
 	isWebScheme := parsed.Scheme == "http" || parsed.Scheme == "https"
