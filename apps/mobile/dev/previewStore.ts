@@ -45,6 +45,10 @@ const INITIAL_STATE: PreviewState = {
 export const previewStore = createStore(
   persist(() => INITIAL_STATE, {
     name: 'saybite.preview',
-    partialize: ({ position, permissions }) => ({ position, permissions }),
+    partialize: ({ queuedPhrases, position, permissions }) => ({
+      queuedPhrases,
+      position,
+      permissions,
+    }),
   }),
 );

@@ -2,10 +2,15 @@ import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
 
+const PORT = Number(process.env.PREVIEW_PORT ?? 3000);
+
 /** Libraries ship their browser implementations as `.web.*` files. */
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
 const GLOBALS = { __DEV__: 'true', global: 'globalThis' };
+
+/** react-native-flash-message ships JSX in `.js` files. */
+const MODULE_TYPES = { '.js': 'jsx' } as const;
 
 const WORKLET_FILES = [
   /apps\/mobile\/(src|dev)\/.*\.tsx?$/,
@@ -49,9 +54,15 @@ export default defineConfig({
       plugins: [workletsPlugin],
       resolve: { extensions: EXTENSIONS },
       transform: { define: GLOBALS },
-      // react-native-flash-message ships JSX in .js files.
-      moduleTypes: { '.js': 'jsx' },
+      moduleTypes: MODULE_TYPES,
     },
   },
-  server: { port: Number(process.env.PREVIEW_PORT ?? 3000), strictPort: true },
+  build: {
+    outDir: '../build/preview',
+    emptyOutDir: true,
+    minify: false,
+    rolldownOptions: { moduleTypes: MODULE_TYPES },
+  },
+  server: { port: PORT, strictPort: true },
+  preview: { port: PORT },
 });

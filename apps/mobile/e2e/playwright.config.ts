@@ -33,8 +33,10 @@ export default defineConfig({
       reuseExistingServer: !process.env.CI,
     },
     {
-      command: 'npm run preview',
-      env: { PORT: API_PORT, PREVIEW_PORT },
+      // A static build loads faster than Vite's dev server, and can run beside it.
+      command: 'vite build --logLevel error && vite preview',
+      cwd: '../dev',
+      env: { NODE_ENV: 'development', PORT: API_PORT, PREVIEW_PORT },
       url: `http://localhost:${PREVIEW_PORT}`,
       timeout: STARTUP_TIMEOUT_MS,
       reuseExistingServer: !process.env.CI,
