@@ -82,8 +82,8 @@ paths:
           schema: { $ref: '#/components/schemas/SortBy' }
         - name: evaluationTime
           in: query
-          description: The instant that counts as now. The default is the server's clock.
-          schema: { type: string, format: date-time }
+          description: The instant that counts as now, in the years 2000 to 2999. The default is the server's clock.
+          schema: { type: string, format: date-time, pattern: '^2[0-9]{3}-' }
         - name: dietary
           in: query
           description: Keeps only places whose record confirms every diet.

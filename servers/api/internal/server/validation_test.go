@@ -29,6 +29,7 @@ func TestInvalidQueryParameterIsNamed(t *testing.T) {
 		"misspelled name":       {searchURL + "&diet=vegan", "diet: unknown parameter"},
 		"malformed escape":      {searchURL + "&text=100%", "query: "},
 		"impossible date":       {searchURL + "&evaluationTime=2027-02-31T12:00:00Z", ".*evaluationTime: "},
+		"year out of range":     {searchURL + "&evaluationTime=9999-12-31T23:59:59Z", "evaluationTime: "},
 		"malformed openAt":      {searchURL + "&openAt=someday", "openAt: "},
 		"NUL":                   {searchURL + "&text=a%00b", "text: text must be valid UTF-8"},
 		"NUL in a list":         {searchURL + "&excludedTerms=a&excludedTerms=%00", "excludedTerms: text must be valid UTF-8"},
