@@ -37,6 +37,10 @@ func TestUnreachableDatabaseIsUnavailable(t *testing.T) {
 
 func TestUnresponsiveDatabaseIsUnavailable(t *testing.T) {
 	server := newTestServer(t, config.Server{})
+	pool, err := server.db.DB()
+	require.NoError(t, err)
+	// A pooled connection would fail immediately, because the proxy closes it.
+	pool.SetMaxIdleConns(0)
 
 	server.proxy.SetMode(testdb.Unresponsive)
 

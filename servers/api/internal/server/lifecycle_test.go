@@ -1,10 +1,11 @@
 package server
 
 import (
-	"context"
 	"net"
 	"net/http"
+	"syscall"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -22,17 +23,17 @@ func listenOnFreePort(t *testing.T) net.Listener {
 	return listener
 }
 
-func TestShutdownDrainsRequestInFlight(t *testing.T) {
+func TestSIGTERMDrainsRequestInFlight(t *testing.T) {
 	listener := listenOnFreePort(t)
 	logger, log := testlog.NewLogger()
-	ctx, startShutdown := context.WithCancel(t.Context())
+	ctx := NewSignalContext()
+	serveErrors := make(chan error, 1)
 	handler := http.HandlerFunc(func(response http.ResponseWriter, request *http.Request) {
-		startShutdown()
+		assert.NoError(t, syscall.Kill(syscall.Getpid(), syscall.SIGTERM))
 		log.WaitForText(t, "shutting down")
-		assert.NoError(t, request.Context().Err())
+		assert.Never(t, func() bool { return len(serveErrors) > 0 || request.Context().Err() != nil }, 50*time.Millisecond, time.Millisecond)
 		response.WriteHeader(http.StatusNoContent)
 	})
-	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- serveRequests(ctx, listener, handler, logger) }()
 
 	response, err := http.Get("http://" + listener.Addr().String())

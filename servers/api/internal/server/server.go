@@ -15,6 +15,7 @@ import (
 	"saybite/internal/database"
 	"saybite/internal/geocoding"
 	"saybite/internal/interpreter"
+	"saybite/internal/interpreter/model"
 	"saybite/internal/places"
 	"saybite/internal/routes"
 )
@@ -42,12 +43,23 @@ func Run(ctx context.Context, options Options) error {
 }
 
 // NewHandler returns the complete API without listening. Its background work stops with ctx.
-func NewHandler(_ context.Context, options Options) (http.Handler, error) {
+func NewHandler(ctx context.Context, options Options) (http.Handler, error) {
 	placeRepository := places.NewRepository(options.DB)
 	return routes.NewRouter(options.Settings, routes.Services{
-		Interpreter:  interpreter.NewParser(),
+		Interpreter:  startInterpreter(ctx, options),
 		Places:       placeRepository,
 		Geocoder:     geocoding.NewRepository(options.DB, placeRepository),
 		PingDatabase: func(ctx context.Context) error { return database.Ping(ctx, options.DB) },
 	}, options.Logger)
+}
+
+// startInterpreter does not wait for the model to load: the built-in parser responds until then.
+func startInterpreter(ctx context.Context, options Options) routes.Interpreter {
+	parser := interpreter.NewParser()
+	if options.Settings.Model.BaseURL == "" {
+		return parser
+	}
+	modelInterpreter := model.NewInterpreter(options.Settings.Model, model.DefaultLimits, parser, options.Logger)
+	go modelInterpreter.KeepModelLoaded(ctx)
+	return modelInterpreter
 }
