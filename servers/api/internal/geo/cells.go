@@ -14,6 +14,7 @@ type grid struct {
 
 // grids is ordered from finest to coarsest. Changing it invalidates every stored cell identifier.
 var grids = []grid{
+	{cellsPerDegree: 128, firstCellID: 100_000_000},
 	{cellsPerDegree: 32, firstCellID: 10_000_000},
 	{cellsPerDegree: 8, firstCellID: 1_000_000},
 	{cellsPerDegree: 2, firstCellID: 0},
@@ -64,7 +65,8 @@ func ComputeSpatialKey(point Point) int64 {
 // computeBoundingBox returns the corners of a box around a circle. They are not wrapped, so their
 // longitudes may lie outside ±180° and their latitudes outside ±90°.
 func computeBoundingBox(center Point, radiusM float64) (southWest, northEast Point) {
-	radiusRadians := radiusM / EarthRadiusM
+	const roundingMarginM = 0.001
+	radiusRadians := (radiusM + roundingMarginM) / EarthRadiusM
 	latMargin := radiusRadians / radiansPerDegree
 	lngMargin := 180.0 // A circle that contains a pole spans every longitude.
 	if sine := math.Sin(radiusRadians) / math.Cos(center.Lat*radiansPerDegree); sine < 1 {

@@ -61,7 +61,7 @@ func TestCoveringCellsContainEveryPointOnTheCircle(t *testing.T) {
 					Lat: min(max(testCase.center.Lat+scale*(random.Float64()-0.5), -90), 90),
 					Lng: math.Remainder(testCase.center.Lng+scale*testCase.lngSpread*(random.Float64()-0.5), 360),
 				}
-				cellIDs := geo.ListCoveringCellIDs(testCase.center, geo.ComputeDistanceM(testCase.center, point)+0.001)
+				cellIDs := geo.ListCoveringCellIDs(testCase.center, geo.ComputeDistanceM(testCase.center, point))
 				require.True(t, isCovered(point, cellIDs), "point %v", point)
 			}
 		})

@@ -8,37 +8,46 @@ import (
 
 	"saybite/internal/api"
 	"saybite/internal/interpreter"
+	"saybite/internal/taxonomy"
 )
 
 // attempt is one interpretation of the search text.
 type attempt struct {
 	condition clause.Expr
-	// preferences narrow condition. The rows that fail one count only when no row meets them all,
-	// which saves the round trip of a further attempt.
-	preferences []clause.Expr
+	// When a match meets one of preferredConditions, the matches that meet none are dropped. This
+	// saves the round trip of a separate attempt.
+	preferredConditions []clause.Expr
 	// isBroad is true when nearly every place meets condition.
 	isBroad bool
 }
 
-// listAttempts returns the interpretations of the search text, the most specific first.
+// listAttempts returns the interpretations of the search text, the most likely first.
 func listAttempts(request request) []attempt {
-	subject := request.subject
-	var attempts []attempt
-	if canBeName(request.text, subject) {
-		attempts = append(attempts, buildNameAttempt(request.text, subject))
+	nameAttempts := []attempt{buildNameAttempt(request.text, request.subject)}
+	switch {
+	case taxonomy.BuildNameKey(request.text) == "":
+		return listCategoryAttempts(request)
+	case request.subject.IsName:
+		return nameAttempts
+	case request.subject.IsCategory:
+		// The name attempt still finds a bar called "Olive", which a request for food skips.
+		return slices.Concat(listCategoryAttempts(request), nameAttempts)
+	default:
+		return slices.Concat(nameAttempts, listCategoryAttempts(request))
 	}
-	if subject.IsName {
-		return attempts
-	}
+}
 
-	venueCondition := matchSuitableVenues(request)
-	attempts = append(attempts, attempt{
-		condition: matchAll(venueCondition, matchAll(matchRequirements(subject.Requirements)...)),
-		isBroad:   len(subject.Requirements) == 0 && len(request.listDiets()) == 0,
-	})
-	// Few records confirm each part of "burger and fries" or "chicken burrito".
-	if primary := listPrimaryRequirements(subject); len(subject.Requirements) > 1 && len(primary) > 0 {
-		attempts = append(attempts, attempt{condition: matchAll(venueCondition, matchAny(matchRequirements(primary)...))})
+// listCategoryAttempts ignores the unknown words of the search text.
+func listCategoryAttempts(request request) []attempt {
+	requirements := request.subject.Requirements
+	isSuitableVenue := matchSuitableVenues(request)
+	attempts := []attempt{{
+		condition: matchAll(isSuitableVenue, matchAll(matchRequirements(requirements)...)),
+		isBroad:   len(requirements) == 0 && len(request.listDiets()) == 0,
+	}}
+	// Few records confirm every part of "noodles and dumplings" or "Korean diner".
+	if primary := listPrimaryRequirements(requirements); len(requirements) > 1 && len(primary) > 0 {
+		attempts = append(attempts, attempt{condition: matchAll(isSuitableVenue, matchAny(matchRequirements(primary)...))})
 	}
 	return attempts
 }
@@ -61,8 +70,8 @@ func matchRequirements(requirements []interpreter.Requirement) []clause.Expr {
 	return conditions
 }
 
-func listPrimaryRequirements(subject interpreter.Subject) []interpreter.Requirement {
-	return slices.DeleteFunc(slices.Clone(subject.Requirements), func(requirement interpreter.Requirement) bool {
+func listPrimaryRequirements(requirements []interpreter.Requirement) []interpreter.Requirement {
+	return slices.DeleteFunc(slices.Clone(requirements), func(requirement interpreter.Requirement) bool {
 		return requirement.IsSecondary
 	})
 }

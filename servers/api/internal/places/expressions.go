@@ -3,7 +3,7 @@ package places
 import (
 	"strings"
 
-	"github.com/lib/pq"
+	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -54,9 +54,13 @@ func matchAllSearchTerms(terms []string) clause.Expr {
 	return gorm.Expr("search_terms @> ?", bindTexts(terms))
 }
 
-// bindTexts returns one array parameter. GORM would expand a plain slice into a list.
-func bindTexts[Text ~string](texts []Text) pq.StringArray {
-	return convertStrings[string](texts)
+// bindArray returns one array parameter. GORM would expand a plain slice into a list.
+func bindArray[Element any](elements []Element) pgtype.Array[Element] {
+	return pgtype.Array[Element]{Elements: elements, Dims: pgtype.FlatArray[Element](elements).Dimensions(), Valid: true}
+}
+
+func bindTexts[Text ~string](texts []Text) pgtype.Array[string] {
+	return bindArray(convertStrings[string](texts))
 }
 
 // buildDistanceM is geo.ComputeDistanceM in SQL.
@@ -69,7 +73,7 @@ func buildDistanceM(origin geo.Point) clause.Expr {
 
 // matchCoveringCells selects a superset of the circle through the index.
 func matchCoveringCells(center geo.Point, radiusM float64) clause.Expr {
-	return gorm.Expr("cell_ids && ?", pq.Int32Array(geo.ListCoveringCellIDs(center, radiusM)))
+	return gorm.Expr("cell_ids && ?", bindArray(geo.ListCoveringCellIDs(center, radiusM)))
 }
 
 func matchCircle(center geo.Point, radiusM float64) clause.Expr {

@@ -17,8 +17,12 @@ func matchHardFilters(request request) clause.Expr {
 	}
 	conditions := []clause.Expr{matchAllSearchTerms(dietTerms)}
 
-	for _, term := range request.listExcludedTerms() {
+	for _, term := range getValue(request.ExcludedTerms) {
 		conditions = append(conditions, gorm.Expr("NOT ?", matchExcludedTerm(term)))
+	}
+	// A raw transcript has exclusions of its own, unless it is a name such as "No Fuss Diner".
+	for _, term := range request.subject.ExcludedTerms {
+		conditions = append(conditions, matchAny(gorm.Expr("NOT ?", matchExcludedTerm(term)), matchWholeNames(request.text)))
 	}
 	if len(request.Amenities) > 0 {
 		conditions = append(conditions, gorm.Expr("NOT absent_amenities && ?", bindTexts(request.Amenities)))
@@ -37,7 +41,7 @@ func matchHardFilters(request request) clause.Expr {
 func matchExcludedTerm(term string) clause.Expr {
 	subject := interpreter.ExtractSubject(term)
 	var conditions []clause.Expr
-	if canBeName(term, subject) {
+	if !subject.IsCategory {
 		conditions = append(conditions, buildNameAttempt(term, subject).condition)
 	}
 	if !subject.IsName && len(subject.Requirements) > 0 {

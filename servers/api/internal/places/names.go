@@ -11,36 +11,30 @@ import (
 	"saybite/internal/taxonomy"
 )
 
-// The kinds of value in the name_terms column, each marked by its first character.
+// The first character of a value in the name_terms column tells its kind.
 const (
-	wholeNameMarker  = "="
-	namePrefixMarker = "^"
-	typoKeyMarker    = "~"
+	wholeNameMarker = "="
+	// shortNameMarker marks leading words that identify a restaurant: "Wren" in "Wren Bakery", and
+	// "Red Fox" in "Red Fox Downtown".
+	shortNameMarker = "+"
+	// firstWordMarker marks a first word that is not a short name: "Red" in "Red Fox".
+	firstWordMarker = "^"
+	typoTermMarker  = "~"
 )
 
-// buildNameTerms returns the name_terms of a place: "^red", "^redfox" and "=redfoxinn" for
-// "Red Fox Inn", and its typo terms.
+// buildNameTerms returns the name_terms of a place.
 func buildNameTerms(name string) []string {
-	nameKey := taxonomy.BuildNameKey(name)
-	terms := []string{wholeNameMarker + nameKey}
-	for _, prefixKey := range listPrefixKeys(name) {
-		terms = append(terms, namePrefixMarker+prefixKey)
-	}
-	return append(terms, buildTypoTerms(nameKey)...)
-}
-
-// listPrefixKeys returns the key of each run of leading words of name, except the whole name.
-func listPrefixKeys(name string) []string {
 	words := taxonomy.SplitNameWords(name)
-	var keys []string
+	nameKey := strings.Join(words, "")
+	terms := append(buildTypoTerms(nameKey), wholeNameMarker+nameKey)
 	for wordCount := 1; wordCount < len(words); wordCount++ {
-		keys = append(keys, strings.Join(words[:wordCount], ""))
+		marker := firstWordMarker
+		if _, categoryLength := taxonomy.MatchCategory(words[wordCount:]); wordCount > 1 || categoryLength > 0 {
+			marker = shortNameMarker
+		}
+		terms = append(terms, marker+strings.Join(words[:wordCount], ""))
 	}
-	return keys
-}
-
-func canBeName(text string, subject interpreter.Subject) bool {
-	return !subject.IsCategory && taxonomy.BuildNameKey(text) != ""
+	return terms
 }
 
 // buildNameAttempt reads text as a restaurant name. Text without an unknown word, such as "good
@@ -49,18 +43,22 @@ func buildNameAttempt(text string, subject interpreter.Subject) attempt {
 	if len(subject.UnknownWords) == 0 {
 		return attempt{condition: matchWholeNames(text)}
 	}
+	nameKey := taxonomy.BuildNameKey(subject.NameText)
+	sameNameTerms := []string{buildWholeNameTerm(text), wholeNameMarker + nameKey, shortNameMarker + nameKey}
+	// Records name the branches of one chain both "Wren Bakery" and "Wren".
+	trimmedNameTerm := buildWholeNameTerm(trimTrailingCategories(subject))
 	hasCategories := matchAll(matchRequirements(subject.Requirements)...)
-	hasShortName := matchWholeNames(trimTrailingCategories(subject))
-	// Records name the branches of one chain both "Dunkin'" and "Dunkin' Donuts".
-	hasSameName := matchAny(
-		matchWholeNames(text, subject.NameText),
-		matchAnyNameTerm([]string{namePrefixMarker + taxonomy.BuildNameKey(subject.NameText)}),
-		matchAll(hasShortName, hasCategories),
-	)
-	hasWordsInName := matchAll(matchAllSearchTerms(subject.UnknownWords), hasCategories)
 	return attempt{
-		condition:   matchAny(hasSameName, hasShortName, hasWordsInName),
-		preferences: []clause.Expr{hasSameName},
+		condition: matchAny(
+			matchAnyNameTerm(append([]string{trimmedNameTerm, firstWordMarker + nameKey}, sameNameTerms...)...),
+			matchAll(matchAllSearchTerms(subject.UnknownWords), hasCategories),
+		),
+		preferredConditions: []clause.Expr{
+			matchAnyNameTerm(sameNameTerms...),
+			matchAll(matchAnyNameTerm(trimmedNameTerm), hasCategories),
+			// The text may be a cuisine that the data has and the taxonomy lacks.
+			gorm.Expr("? = ANY (types)", strings.ReplaceAll(taxonomy.NormalizeText(subject.NameText), " ", "_")),
+		},
 	}
 }
 
@@ -75,14 +73,18 @@ func trimTrailingCategories(subject interpreter.Subject) string {
 	return subject.NameText
 }
 
+func buildWholeNameTerm(name string) string {
+	return wholeNameMarker + taxonomy.BuildNameKey(name)
+}
+
 func matchWholeNames(names ...string) clause.Expr {
 	terms := make([]string, len(names))
 	for index, name := range names {
-		terms[index] = wholeNameMarker + taxonomy.BuildNameKey(name)
+		terms[index] = buildWholeNameTerm(name)
 	}
-	return matchAnyNameTerm(terms)
+	return matchAnyNameTerm(terms...)
 }
 
-func matchAnyNameTerm(terms []string) clause.Expr {
+func matchAnyNameTerm(terms ...string) clause.Expr {
 	return gorm.Expr("name_terms && ?", bindTexts(terms))
 }

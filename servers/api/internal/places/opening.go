@@ -13,6 +13,10 @@ import (
 	"saybite/internal/hours"
 )
 
+// Times are minutes since Monday 00:00 at the place. A day has 1440 minutes and a week 10080.
+
+const noonMinute = 12 * hours.MinutesPerHour
+
 var (
 	weekdayNames    = []string{"monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"}
 	hasUnknownHours = gorm.Expr("open_minutes IS NULL")
@@ -25,7 +29,7 @@ func listHoursConditions(request request) []clause.Expr {
 		conditions = append(conditions, matchOpenNow(request.now))
 	}
 	if getValue(request.OpenLate) {
-		conditions = append(conditions, gorm.Expr("open_late_minutes @> ?", buildLocalMinute(request.now)))
+		conditions = append(conditions, matchOpenLate(getValue(request.OpenAt), request.now))
 	}
 	if request.OpenAt != nil {
 		conditions = append(conditions, matchOpenAt(*request.OpenAt, request.now))
@@ -37,8 +41,19 @@ func matchOpenNow(now time.Time) clause.Expr {
 	return gorm.Expr("open_minutes @> ?", buildLocalMinute(now))
 }
 
-// matchOpenAt resolves a relative day in each place's own time zone. A day has 1440 minutes and a
-// week 10080.
+// matchOpenLate applies to the day of openAt, or else to tonight.
+func matchOpenLate(openAt api.OpenAt, now time.Time) clause.Expr {
+	switch day, _, hasTime := parseOpenAt(openAt); {
+	case day == "" || day == "today":
+		return gorm.Expr("open_late_minutes @> ?", buildLocalMinute(now))
+	case hasTime:
+		return matchAll() // The time of openAt is the more exact request.
+	default:
+		return gorm.Expr("open_late_minutes @> ? * 1440 + ?", buildWeekdayIndex(day, buildLocalMinute(now)), noonMinute)
+	}
+}
+
+// matchOpenAt resolves a relative day in each place's own time zone.
 func matchOpenAt(openAt api.OpenAt, now time.Time) clause.Expr {
 	day, minuteOfDay, hasTime := parseOpenAt(openAt)
 	localMinute := buildLocalMinute(now)

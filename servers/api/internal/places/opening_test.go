@@ -86,6 +86,17 @@ func TestOpenAt(t *testing.T) {
 	})
 }
 
+func TestOpenLateOnAnotherDay(t *testing.T) {
+	fixtures := []places.Place{
+		{Name: "Late Today", Hours: parseHours(t, "We 17:00-23:00; Fr 17:00-21:00")},
+		{Name: "Late Friday", Hours: parseHours(t, "Fr 17:00-02:00")},
+	}
+	runSearchCases(t, []searchCase{
+		{"day alone", fixtures, params{OpenLate: new(true), OpenAt: new("friday")}, []string{"Late Friday"}},
+		{"day and time", fixtures, params{OpenLate: new(true), OpenAt: new("saturday 01:00")}, []string{"Late Friday"}},
+	})
+}
+
 func TestHoursUseTheTimeZoneOfEachPlace(t *testing.T) {
 	schedule := parseHours(t, "17:00-18:00")
 	fixtures := []places.Place{

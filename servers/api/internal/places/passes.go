@@ -17,36 +17,30 @@ type scanBounds struct {
 	minRating float64
 }
 
-// queryNearestFirst returns the same rows as one query over the whole radius, and ranks far fewer.
-// It grows the radius until a pass is full of rows without unmet criteria. The last of them then
-// bounds the distance and the rating of any better row.
-func queryNearestFirst(db *gorm.DB, request request, attempt attempt) ([]resultRow, error) {
+// findScanBounds returns bounds that hold the same best rows as the whole radius, among far fewer
+// matches. It grows a circle until that has a cutoff, which every one of the best rows must reach.
+func findScanBounds(db *gorm.DB, request request, attempt attempt) (scanBounds, error) {
 	for radiusM := min(request.radiusM/radiusGrowth, maxFirstRadiusM); radiusM < request.radiusM; radiusM *= radiusGrowth {
-		rows, err := queryBestRows(db, request, attempt, scanBounds{radiusM: radiusM})
+		cutoff, err := queryCutoff(db, request, attempt, scanBounds{radiusM: radiusM})
 		if err != nil {
-			return nil, err
+			return scanBounds{}, err
 		}
-		if len(rows) < maxRowCount || rows[maxRowCount-1].UnmetBits != 0 {
-			continue
+		if cutoff != nil {
+			return computeScanBounds(request, *cutoff), nil
 		}
-		bounds := computeBoundsToOutrank(rows[maxRowCount-1], request)
-		if bounds.radiusM <= radiusM {
-			return rows, nil
-		}
-		return queryBestRows(db, request, attempt, bounds)
 	}
-	return queryBestRows(db, request, attempt, scanBounds{radiusM: request.radiusM})
+	return scanBounds{radiusM: request.radiusM}, nil
 }
 
-// computeBoundsToOutrank returns bounds that hold every place that ranks at or above row, which has
-// no unmet criterion. No term of such a place's score can lose more than row's whole score does.
-func computeBoundsToOutrank(row resultRow, request request) scanBounds {
+// computeScanBounds relies on a perfect score being 1: a place that reaches the cutoff cannot lose
+// more than 1 - cutoff.score on its distance, nor on its rating.
+func computeScanBounds(request request, cutoff cutoff) scanBounds {
 	if request.isSortedByDistance() {
-		return scanBounds{radiusM: row.DistanceM}
+		return scanBounds{radiusM: cutoff.distanceM}
 	}
-	lostScore := 1 - row.Score + scoreTolerance
+	maxLoss := 1 - cutoff.score + scoreTolerance
 	return scanBounds{
-		radiusM:   request.radiusM * min(lostScore/proximityWeight, 1),
-		minRating: maxRating * (1 - lostScore/ratingWeight),
+		radiusM:   request.radiusM * min(maxLoss/proximityWeight, 1),
+		minRating: maxRating * (1 - maxLoss/ratingWeight),
 	}
 }

@@ -8,9 +8,9 @@ import (
 
 const maxRowCount = 30
 
-// searchStatement sorts narrow rows, and then reads the other columns of the best ones by their
-// physical address. OFFSET 0 keeps PostgreSQL from computing a column of matches once for each use.
-const searchStatement = `
+// rankingClause ranks narrow rows, which sort faster than whole ones. OFFSET 0 keeps PostgreSQL
+// from computing a column of matches once for each of its uses.
+const rankingClause = `
 WITH expected_clock AS (@expectedClock),
 matches AS (
 	SELECT ctid, @isPreferred AS is_preferred, @unmetBits AS unmet_bits, @baseScore AS base_score, @distanceM AS distance_m
@@ -24,37 +24,83 @@ best AS (
 	WHERE distance_m <= @radiusM
 	ORDER BY is_preferred DESC, unmet_count, score DESC, distance_m
 	LIMIT @maxRowCount
-)
-SELECT id, name, address, lat, lng, rating, review_count, price_level, types, dietary, amenities, time_zone, schedule,
-	phone, website, attribution, is_preferred, unmet_bits, score, distance_m
+)`
+
+const bestRowsStatement = rankingClause + `
+SELECT id, name, address, lat, lng, rating, review_count, price_level, types, dietary, amenities,
+	time_zone, schedule, phone, website, attribution, is_preferred, unmet_bits
 FROM best JOIN places ON places.ctid = best.ctid
 ORDER BY is_preferred DESC, unmet_count, score DESC, distance_m, id`
 
-// queryBestRows returns the best rows of attempt within bounds, in one round trip.
+const cutoffStatement = rankingClause + `
+SELECT min(score), max(distance_m) FROM best WHERE unmet_count = 0 HAVING count(*) = @maxRowCount`
+
+// cutoff is the lowest score and the longest distance among maxRowCount rows without unmet criteria.
+type cutoff struct {
+	score     float64
+	distanceM float64
+}
+
+// queryBestRows returns the best rows of attempt within bounds.
 func queryBestRows(db *gorm.DB, request request, attempt attempt, bounds scanBounds) ([]resultRow, error) {
-	isMatch := matchAll(
-		matchCoveringCells(request.origin, bounds.radiusM),
-		gorm.Expr("? >= ?", scoredRating, bounds.minRating),
-		attempt.condition,
-		matchHardFilters(request),
-	)
-	var rows []resultRow
-	err := db.Raw(searchStatement, map[string]any{
+	rows, err := scanRows(db.Raw(bestRowsStatement, bindRanking(request, attempt, bounds)), func(row *resultRow) []any {
+		return []any{
+			&row.PlaceID, &row.Name, &row.Address, &row.Lat, &row.Lng, &row.Rating, &row.ReviewCount, &row.PriceLevel, &row.types, &row.dietary, &row.amenities,
+			&row.TimeZone, &row.schedule, &row.Phone, &row.Website, &row.Attribution, &row.isPreferred, &row.unmetBits,
+		}
+	})
+	if len(rows) > 0 && rows[0].isPreferred {
+		rows = slices.DeleteFunc(rows, func(row resultRow) bool { return !row.isPreferred })
+	}
+	return rows, err
+}
+
+// queryCutoff returns nil when bounds hold fewer than maxRowCount rows without unmet criteria.
+func queryCutoff(db *gorm.DB, request request, attempt attempt, bounds scanBounds) (*cutoff, error) {
+	cutoffs, err := scanRows(db.Raw(cutoffStatement, bindRanking(request, attempt, bounds)), func(row *cutoff) []any {
+		return []any{&row.score, &row.distanceM}
+	})
+	if err != nil || len(cutoffs) == 0 {
+		return nil, err
+	}
+	return &cutoffs[0], nil
+}
+
+// bindRanking returns the named parameters of rankingClause.
+func bindRanking(request request, attempt attempt, bounds scanBounds) map[string]any {
+	return map[string]any{
 		"expectedClock": selectExpectedClock(request.origin, request.now),
-		"isPreferred":   matchAll(attempt.preferences...),
+		"isPreferred":   matchAny(attempt.preferredConditions...),
 		"unmetBits":     buildUnmetBits(listCriteria(request)),
 		"baseScore":     buildBaseScore(request),
 		"distanceM":     buildDistanceM(request.origin),
-		"isMatch":       isMatch,
-		"score":         buildScore(request),
-		"radiusM":       bounds.radiusM,
-		"maxRowCount":   maxRowCount,
-	}).Scan(&rows).Error
+		"isMatch": matchAll(
+			matchCoveringCells(request.origin, bounds.radiusM),
+			gorm.Expr("? >= ?", scoredRating, bounds.minRating),
+			attempt.condition,
+			matchHardFilters(request),
+		),
+		"score":       buildScore(request),
+		"radiusM":     bounds.radiusM,
+		"maxRowCount": maxRowCount,
+	}
+}
+
+// scanRows reads each row of query into the destinations from listFields. GORM's Scan costs more
+// than a typical search, because it uses reflection and also formats the statement with its values.
+func scanRows[Row any](query *gorm.DB, listFields func(*Row) []any) ([]Row, error) {
+	cursor, err := query.Rows()
 	if err != nil {
 		return nil, err
 	}
-	if len(rows) > 0 && rows[0].IsPreferred {
-		rows = slices.DeleteFunc(rows, func(row resultRow) bool { return !row.IsPreferred })
+	defer cursor.Close()
+	var rows []Row
+	for cursor.Next() {
+		var row Row
+		if err := cursor.Scan(listFields(&row)...); err != nil {
+			return nil, err
+		}
+		rows = append(rows, row)
 	}
-	return rows, nil
+	return rows, cursor.Err()
 }

@@ -60,8 +60,12 @@ func findRows(db *gorm.DB, request request) ([]resultRow, error) {
 }
 
 func runAttempt(db *gorm.DB, request request, attempt attempt) ([]resultRow, error) {
-	if attempt.isBroad {
-		return queryNearestFirst(db, request, attempt)
+	if !attempt.isBroad {
+		return queryBestRows(db, request, attempt, scanBounds{radiusM: request.radiusM})
 	}
-	return queryBestRows(db, request, attempt, scanBounds{radiusM: request.radiusM})
+	bounds, err := findScanBounds(db, request, attempt)
+	if err != nil {
+		return nil, err
+	}
+	return queryBestRows(db, request, attempt, bounds)
 }

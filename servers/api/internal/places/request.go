@@ -42,11 +42,6 @@ func (r request) listDiets() []api.Diet {
 	return slices.Concat(r.Dietary, r.subject.Dietary)
 }
 
-// listExcludedTerms includes the exclusions in the text, which may be a raw transcript.
-func (r request) listExcludedTerms() []string {
-	return slices.Concat(getValue(r.ExcludedTerms), r.subject.ExcludedTerms)
-}
-
 func (r request) isSortedByDistance() bool {
 	return getValue(r.SortBy) == api.SortByDistance
 }

@@ -11,28 +11,15 @@ import (
 	"saybite/internal/api"
 )
 
-// resultRow is one row of searchStatement.
+// resultRow is one row of bestRowsStatement. Its unexported fields are decoded into the api.Place.
 type resultRow struct {
-	ID          string
-	Name        string
-	Address     string
-	Lat         float64
-	Lng         float64
-	Rating      *float64
-	ReviewCount *int
-	PriceLevel  *int
-	Types       pq.StringArray `gorm:"type:text[]"`
-	Dietary     pq.StringArray `gorm:"type:text[]"`
-	Amenities   pq.StringArray `gorm:"type:text[]"`
-	TimeZone    string
-	Schedule    pq.Int32Array `gorm:"type:smallint[]"`
-	Phone       *string
-	Website     *string
-	Attribution string
-	IsPreferred bool
-	UnmetBits   int
-	Score       float64
-	DistanceM   float64
+	api.Place
+	types       pq.StringArray
+	dietary     pq.StringArray
+	amenities   pq.StringArray
+	schedule    pq.Int32Array
+	isPreferred bool
+	unmetBits   int
 }
 
 // locationsByName caches time.LoadLocation, which reads a file on each call.
@@ -42,35 +29,24 @@ func convertRows(rows []resultRow, request request) ([]api.Place, error) {
 	criteria := listCriteria(request)
 	results := make([]api.Place, len(rows))
 	for index, row := range rows {
-		location, err := loadLocation(row.TimeZone)
+		location, err := loadLocation(*row.TimeZone)
 		if err != nil {
 			return nil, err
 		}
-		schedule := decodeSchedule(row.Schedule)
+		schedule := decodeSchedule(row.schedule)
 		status := schedule.GetStatus(request.now, location)
-		results[index] = api.Place{
-			PlaceID:       row.ID,
-			Name:          row.Name,
-			Address:       row.Address,
-			Lat:           row.Lat,
-			Lng:           row.Lng,
-			Rating:        row.Rating,
-			ReviewCount:   row.ReviewCount,
-			PriceLevel:    row.PriceLevel,
-			Types:         convertStrings[string](row.Types),
-			Dietary:       convertStrings[api.Diet](row.Dietary),
-			Amenities:     convertStrings[api.Amenity](row.Amenities),
-			TimeZone:      new(row.TimeZone),
-			WeeklyHours:   schedule.GetWeeklyHours(),
-			OpenNow:       status.OpenNow,
-			ClosingTime:   status.ClosingTime,
-			ClosesAt:      status.ClosesAt,
-			OpensAt:       status.OpensAt,
-			Phone:         row.Phone,
-			Website:       row.Website,
-			Attribution:   row.Attribution,
-			UnmetCriteria: decodeUnmetBits(row.UnmetBits, criteria),
-		}
+
+		place := row.Place
+		place.Types = convertStrings[string](row.types)
+		place.Dietary = convertStrings[api.Diet](row.dietary)
+		place.Amenities = convertStrings[api.Amenity](row.amenities)
+		place.WeeklyHours = schedule.GetWeeklyHours()
+		place.OpenNow = status.OpenNow
+		place.ClosingTime = status.ClosingTime
+		place.ClosesAt = status.ClosesAt
+		place.OpensAt = status.OpensAt
+		place.UnmetCriteria = decodeUnmetBits(row.unmetBits, criteria)
+		results[index] = place
 	}
 	return results, nil
 }

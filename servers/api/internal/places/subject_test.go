@@ -38,6 +38,8 @@ func TestCategories(t *testing.T) {
 		newPlace("El Farol", "mexican"),
 		newPlace("Dockside", "burger"),
 		newPlace("Uptown Falafel", "restaurant"),
+		newPlace("Tuvan Cafe", "restaurant"),
+		newPlace("Kyzyl", "tuvan"),
 	}, []textCase{
 		{"cuisine matches the type", "italian", []string{"Verona"}},
 		{"one word of a compound type", "steak", []string{"Cinder"}},
@@ -49,6 +51,7 @@ func TestCategories(t *testing.T) {
 		{"category excludes its parent", "ramen", []string{"Tanuki"}},
 		{"dish matches its typical cuisine", "enchiladas", []string{"El Farol"}},
 		{"known food that no place serves", "ethiopian", nil},
+		{"type that the taxonomy lacks", "tuvan", []string{"Tuvan Cafe", "Kyzyl"}},
 		{"unknown food", "surstromming", nil},
 		{"unknown modifier of a known food", "colossal burger", []string{"Dockside"}},
 		{"filler around a food", "could you find me some ramen please", []string{"Tanuki"}},
@@ -87,6 +90,9 @@ func TestNames(t *testing.T) {
 		newPlace("Wrenfield", "restaurant"),
 		newPlace("Moonrise Kitchen", "restaurant"),
 		newPlace("The Place", "restaurant"),
+		newPlace("No Fuss Diner", "restaurant"),
+		newPlace("Quill", "restaurant"),
+		newPlace("Quill & Anvil", "restaurant"),
 		newPlace("四川飯店", "restaurant"),
 	}, []textCase{
 		{"without the apostrophe", "mcallisters", []string{"McAllister's"}},
@@ -100,6 +106,8 @@ func TestNames(t *testing.T) {
 		{"inside a sentence", "is there a Burger Baron near me", []string{"Burger Baron"}},
 		{"made of filler and a category", "tasty burger", []string{"Tasty Burger"}},
 		{"made of filler", "The Place", []string{"The Place"}},
+		{"that starts with a negation", "no fuss diner", []string{"No Fuss Diner"}},
+		{"that starts a different name", "quill", []string{"Quill"}},
 		{"that is only a category does not hide the category", "pizza", []string{"Pizza", "Pizzeria Fiorella"}},
 		{"by its first whole word", "wren", []string{"Wren Bakery & Cafe"}},
 		{"by its first word with an extra space", "moon rise", []string{"Moonrise Kitchen"}},
@@ -114,12 +122,15 @@ func TestChainNames(t *testing.T) {
 		newPlace("Dippin'", "donut"),
 		newPlace("Dippin' Donuts", "donut"),
 		newPlace("Halo", "donut"),
+		newPlace("Copper Kettle", "diner"),
+		newPlace("Copper Kettle Midtown", "diner"),
 		newPlace("Marlowe", "fast_food"),
 		newPlace("Enzo's", "steak_house"),
 		newPlace("Enzo's Pizza", "pizza"),
 	}, []textCase{
 		{"long form finds both forms", "dippin donuts", []string{"Dippin'", "Dippin' Donuts"}},
 		{"short form finds both forms", "dippin", []string{"Dippin'", "Dippin' Donuts"}},
+		{"branch with a suffix", "copper kettle", []string{"Copper Kettle", "Copper Kettle Midtown"}},
 		{"long form finds a short form that lacks the category", "marlowe bagels", []string{"Marlowe"}},
 		{"long form hides a short form that lacks the category", "enzo's pizza", []string{"Enzo's Pizza"}},
 	})
@@ -141,6 +152,7 @@ func TestMisspelledNames(t *testing.T) {
 		{"swapped letters", "klaamakis", []string{"Kalamaki's"}},
 		{"letters that sound alike", "callamackees", []string{"Kalamaki's"}},
 		{"first word of a longer name", "belwether", []string{"Bellweather Oyster House"}},
+		{"followed by a category", "kalamoki's deli", []string{"Kalamaki's"}},
 		{"two edits in a long name", "bellwethur", []string{"Bellweather Oyster House"}},
 		{"only the closest spelling", "casa verakrus", []string{"Casa Veracruz"}},
 		{"an exact name hides similar names", "marlowe", []string{"Marlowe"}},
@@ -174,6 +186,7 @@ func TestBarsWithoutFood(t *testing.T) {
 		{"skipped for filler", fixtures, params{Text: new("something to eat")}, []string{"Anchor", "Verona"}},
 		{"kept for a drink", fixtures, params{Text: new("beer")}, []string{"Nightjar", "Anchor"}},
 		{"kept for their name", fixtures, params{Text: new("nightjar")}, []string{"Nightjar"}},
+		{"kept for a name that is an ingredient", []places.Place{newPlace("Olive", "bar")}, params{Text: new("olive")}, []string{"Olive"}},
 		{"kept for the alcohol amenity", fixtures, params{Amenities: []api.Amenity{api.AmenityAlcohol}}, []string{"Nightjar", "Anchor", "Verona"}},
 	})
 }

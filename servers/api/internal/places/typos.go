@@ -1,7 +1,7 @@
 package places
 
 import (
-	"math"
+	"maps"
 	"slices"
 	"strings"
 	"unicode/utf8"
@@ -20,33 +20,50 @@ const (
 	typoKeyLength = 5
 )
 
-var soundAlikeReplacer = strings.NewReplacer("ph", "f", "ee", "i", "oo", "u", "c", "k", "q", "k", "x", "ks", "y", "i", "z", "s")
+var soundAlikeReplacer = strings.NewReplacer(
+	"ph", "f", "ay", "e", "ee", "i", "ey", "i", "oo", "u", "c", "k", "q", "k", "x", "ks", "y", "i", "z", "s",
+)
 
 // findSimilarNames returns the names in the search area with the fewest edits from the search text.
 // It ignores the request's filters, so that a closed restaurant is not replaced by a similar name.
 func findSimilarNames(db *gorm.DB, request request) ([]string, error) {
-	textKey := taxonomy.BuildNameKey(request.subject.NameText)
-	isCandidate := matchAll(matchAnyNameTerm(buildTypoTerms(textKey)), matchCircle(request.origin, request.radiusM))
-	var candidates []string
-	if err := db.Raw("SELECT DISTINCT name FROM places WHERE ?", isCandidate).Scan(&candidates).Error; err != nil {
+	textKeys := []string{taxonomy.BuildNameKey(request.subject.NameText), taxonomy.BuildNameKey(trimTrailingCategories(request.subject))}
+	isCandidate := matchAll(matchAnyNameTerm(buildTypoTerms(textKeys[0])...), matchCircle(request.origin, request.radiusM))
+	candidates, err := scanRows(db.Raw("SELECT DISTINCT name FROM places WHERE ?", isCandidate), func(name *string) []any {
+		return []any{name}
+	})
+	if err != nil {
 		return nil, err
 	}
 
-	var similarNames []string
-	lowestEditCount := math.MaxInt
+	namesByEditCount := map[int][]string{}
 	for _, name := range candidates {
-		for _, nameKey := range append(listPrefixKeys(name), taxonomy.BuildNameKey(name)) {
-			editCount := edlib.OSADamerauLevenshteinDistance(foldSpelling(textKey), foldSpelling(nameKey))
-			if editCount > min(lowestEditCount, getMaxEditCount(textKey, nameKey)) {
-				continue
-			}
-			if editCount < lowestEditCount {
-				similarNames, lowestEditCount = nil, editCount
-			}
-			similarNames = append(similarNames, name)
+		if editCounts := listEditCounts(textKeys, name); len(editCounts) > 0 {
+			editCount := slices.Min(editCounts)
+			namesByEditCount[editCount] = append(namesByEditCount[editCount], name)
 		}
 	}
-	return similarNames, nil
+	if len(namesByEditCount) == 0 {
+		return nil, nil
+	}
+	return namesByEditCount[slices.Min(slices.Collect(maps.Keys(namesByEditCount)))], nil
+}
+
+// listEditCounts compares each of textKeys with each run of leading words of name, and returns the
+// edit counts that are low enough for a typo.
+func listEditCounts(textKeys []string, name string) []int {
+	var editCounts []int
+	nameKey := ""
+	for _, word := range taxonomy.SplitNameWords(name) {
+		nameKey += word
+		for _, textKey := range textKeys {
+			editCount := edlib.OSADamerauLevenshteinDistance(foldSpelling(textKey), foldSpelling(nameKey))
+			if editCount <= getMaxEditCount(textKey, nameKey) {
+				editCounts = append(editCounts, editCount)
+			}
+		}
+	}
+	return editCounts
 }
 
 func getMaxEditCount(textKey, nameKey string) int {
@@ -72,7 +89,7 @@ func buildTypoTerms(key string) []string {
 	letters := []rune(foldSpelling(key) + strings.Repeat(" ", typoKeyLength))[:typoKeyLength]
 	terms := make([]string, 0, typoKeyLength-1)
 	for index := 1; index < typoKeyLength; index++ {
-		terms = append(terms, typoKeyMarker+string(letters[:index])+string(letters[index+1:]))
+		terms = append(terms, typoTermMarker+string(letters[:index])+string(letters[index+1:]))
 	}
 	return terms
 }
