@@ -12,7 +12,13 @@ import (
 )
 
 func newDatasetsCommand() *cobra.Command {
-	command := &cobra.Command{Use: "datasets", Short: "List and remove imported datasets"}
+	command := &cobra.Command{
+		Use:   "datasets",
+		Short: "List and remove imported datasets",
+		// Without these two, an unknown subcommand exits with status 0.
+		Args: cobra.NoArgs,
+		RunE: func(command *cobra.Command, _ []string) error { return command.Help() },
+	}
 	command.AddCommand(
 		&cobra.Command{Use: "list", Short: "List the imported datasets", Args: cobra.NoArgs, RunE: runListDatasets},
 		&cobra.Command{Use: "remove NAME", Short: "Remove a dataset and its restaurants", Args: cobra.ExactArgs(1), RunE: runRemoveDataset},

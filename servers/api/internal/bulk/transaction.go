@@ -18,12 +18,13 @@ type Transaction struct {
 }
 
 // RunTransaction commits the changes of operation, unless it returns an error or ctx is canceled.
+// Its isolation level lets a statement see what was committed while an earlier one waited for a lock.
 func RunTransaction(ctx context.Context, db *gorm.DB, operation func(Transaction) error) error {
 	return db.WithContext(ctx).Connection(func(session *gorm.DB) error {
 		connection := session.Statement.ConnPool.(*sql.Conn)
 		return session.Transaction(func(tx *gorm.DB) error {
 			return operation(Transaction{DB: tx.Session(&gorm.Session{NewDB: true}), connection: connection})
-		})
+		}, &sql.TxOptions{Isolation: sql.LevelReadCommitted})
 	})
 }
 

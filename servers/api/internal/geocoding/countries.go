@@ -1,6 +1,9 @@
 package geocoding
 
 import (
+	"strings"
+	"unicode"
+
 	"github.com/tkuchiki/go-timezone"
 	"golang.org/x/text/language"
 	"golang.org/x/text/language/display"
@@ -19,7 +22,8 @@ var (
 // ResolveCountry returns the ISO 3166-1 alpha-2 code for countryText when that is a country code,
 // and otherwise the country of timeZone. It returns "" when neither identifies a country.
 func ResolveCountry(countryText, timeZone string) string {
-	if region, err := language.ParseRegion(countryText); err == nil && region.Canonicalize().IsCountry() {
+	// A number is more likely a file's own code than the UN code that ParseRegion would read.
+	if region, err := language.ParseRegion(strings.TrimFunc(countryText, unicode.IsDigit)); err == nil && region.Canonicalize().IsCountry() {
 		return region.Canonicalize().String()
 	}
 	if zone, err := timeZones.GetTzInfo(timeZone); err == nil {

@@ -30,10 +30,12 @@ func TestMissingStateIsInferred(t *testing.T) {
 		"By postcode,40.744,-74.032,Hoboken,,07030\n"+
 		"By neighbor,39.020,-94.630,Fairway,,\n"+
 		"Neighbor,39.028,-94.655,Mission,KS,\n"+
+		"Lost leading zero,42.360,-71.060,Boston,,2116\n"+
 		"Misspelled,44.940,-123.030,Salem,Oregn,\n")
 
 	f.assertFirstResults(t, nil, map[string]string{
 		"Portland": portlandMaineLabel,
+		"Boston":   bostonLabel,
 		"Hoboken":  "Hoboken (New Jersey, United States)",
 		"Fairway":  "Fairway (Kansas, United States)",
 		"Salem":    "Salem (Oregon, United States)",
@@ -64,6 +66,12 @@ func TestCityFromSeveralTilesAndDatasetsLiesAtTheMeanOfItsAddresses(t *testing.T
 	results := f.geocodeQuery(t, "Chicago", nil)
 	require.Len(t, results, 1)
 	assert.InDelta(t, 41.88, results[0].Lat, 1e-9)
+}
+
+func TestSprawlingCityInOneStateIsOneLocation(t *testing.T) {
+	f := createCityFixture(t, "Luca,29.62,-95.37,Houston,TX,\nKumo,29.92,-95.40,Houston,TX,\n")
+
+	assert.Len(t, f.geocodeQuery(t, "Houston", nil), 1)
 }
 
 func TestMappedCityLiesAtItsMappedPosition(t *testing.T) {

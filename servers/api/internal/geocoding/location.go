@@ -73,12 +73,15 @@ func (l location) computeImportance() float64 {
 	return propertiesByKind[l.Kind].baseImportance + math.Log10(float64(1+l.estimateSize()))/2
 }
 
-func (l location) containsPoint(point geo.Point) bool {
+func (l location) isNear(mention location) bool {
 	radiusM := propertiesByKind[l.Kind].radiusM
-	if l.Kind == kindCity {
+	switch {
+	case l.Kind == kindCity && l.State != "" && l.State == mention.State:
+		radiusM = maxCityRadiusM // A state rarely has two cities of one name.
+	case l.Kind == kindCity:
 		radiusM = min(radiusM+cityRadiusGrowthM*math.Sqrt(float64(l.estimateSize())), maxCityRadiusM)
 	}
-	return geo.ComputeDistanceM(l.Point, point) <= radiusM
+	return geo.ComputeDistanceM(l.Point, mention.Point) <= radiusM
 }
 
 // formatAreaName names the two smallest known areas around l, as in "Oregon, United States".
@@ -113,7 +116,7 @@ func mergeLocations(mentions []location, canMerge func(target, mention location)
 		indexes := indexesByNameKey[mention.NameKey]
 		match := slices.IndexFunc(indexes, func(index int) bool {
 			target := merged[index]
-			return target.Kind == mention.Kind && canMerge(target, mention) && target.containsPoint(mention.Point)
+			return target.Kind == mention.Kind && canMerge(target, mention) && target.isNear(mention)
 		})
 		if match >= 0 {
 			merged[indexes[match]].addMention(mention)

@@ -18,7 +18,7 @@ var expansionByAbbreviation = map[string]string{
 	"mt": "mount", "pt": "point", "ste": "sainte", "stn": "station", "univ": "university",
 	"1st": "first", "2nd": "second", "3rd": "third", "4th": "fourth", "5th": "fifth", "6th": "sixth",
 	"7th": "seventh", "8th": "eighth", "9th": "ninth", "10th": "tenth", "11th": "eleventh", "12th": "twelfth",
-	"nyc": "new york", "sf": "san francisco",
+	"mass": "massachusetts", "penn": "pennsylvania", "nyc": "new york", "sf": "san francisco",
 }
 
 // NormalizeName returns the form in which the name of a street or other location is compared:

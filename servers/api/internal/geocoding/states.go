@@ -48,23 +48,22 @@ func mustParseStates(content string) map[string][]state {
 	return states
 }
 
-// resolveState returns the full name of the state that stateText, postcode or position
-// identifies, in that order of precedence. It returns "" when none of them does.
+// resolveState returns the full name of the state that stateText identifies, or else of the state
+// at position. Near a border, postcode decides. It returns "" when the state is uncertain.
 func resolveState(country, stateText, postcode string, position geo.Point) string {
 	states, hasStates := statesByCountry[country]
 	if !hasStates {
 		return stateText
 	}
 	key := buildAreaKey(stateText)
-	index := slices.IndexFunc(states, func(s state) bool { return key == s.codeKey || key == s.nameKey })
-	if index < 0 {
-		index = slices.IndexFunc(states, func(s state) bool { return s.hasPostcode(postcode) })
-	}
-	if index >= 0 {
+	if index := slices.IndexFunc(states, func(s state) bool { return key == s.codeKey || key == s.nameKey }); index >= 0 {
 		return states[index].name
 	}
-	if candidates := listPossibleStates(country, "", position); len(candidates) == 1 {
-		return candidates[0].name
+	candidates := listPossibleStates(country, "", position)
+	for _, candidate := range candidates {
+		if len(candidates) == 1 || candidate.hasPostcode(postcode) {
+			return candidate.name
+		}
 	}
 	return ""
 }

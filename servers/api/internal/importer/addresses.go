@@ -1,6 +1,7 @@
 package importer
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -8,6 +9,8 @@ import (
 	"saybite/internal/geocoding"
 	"saybite/internal/importer/formats"
 )
+
+var houseNumberPattern = regexp.MustCompile(`\d+[a-z]?`)
 
 type addressRelation int
 
@@ -24,7 +27,7 @@ func compareAddresses(first, second formats.Address) addressRelation {
 	hasNumbers := len(firstNumbers) > 0 && len(secondNumbers) > 0
 	hasStreets := first.Street != "" && second.Street != ""
 	switch {
-	case hasNumbers && !isEitherSubset(firstNumbers, secondNumbers, strings.EqualFold):
+	case hasNumbers && !isEitherSubset(firstNumbers, secondNumbers, areHouseNumbersEqual):
 		return addressesDiffer
 	case hasStreets && !areStreetsEqual(first.Street, second.Street):
 		return addressesDiffer
@@ -35,12 +38,21 @@ func compareAddresses(first, second formats.Address) addressRelation {
 	}
 }
 
-// listHouseNumbers returns the numbers in a house number, so that "12" matches "12a" and "12-14".
+// listHouseNumbers splits a house number such as "12a-14", which a building may have, into its parts.
 func listHouseNumbers(address formats.Address) []string {
-	return strings.FieldsFunc(address.HouseNumber, func(character rune) bool { return !unicode.IsDigit(character) })
+	return houseNumberPattern.FindAllString(strings.ToLower(address.HouseNumber), -1)
 }
 
-// areStreetsEqual tolerates omitted and shortened words: "Mass Ave" is "Massachusetts Avenue".
+// areHouseNumbersEqual accepts "12" for "12a", but not "12b".
+func areHouseNumbersEqual(first, second string) bool {
+	return first == second || trimLetter(first) == second || first == trimLetter(second)
+}
+
+func trimLetter(houseNumber string) string {
+	return strings.TrimRightFunc(houseNumber, unicode.IsLetter)
+}
+
+// areStreetsEqual tolerates omitted and shortened words: "Lex Ave" is "Lexington Avenue".
 func areStreetsEqual(first, second string) bool {
 	firstWords, secondWords := strings.Fields(geocoding.NormalizeName(first)), strings.Fields(geocoding.NormalizeName(second))
 	return isEitherSubset(firstWords, secondWords, func(a, b string) bool { return strings.HasPrefix(a, b) || strings.HasPrefix(b, a) })

@@ -99,7 +99,10 @@ func createDataset(ctx context.Context, tx bulk.Transaction, path string, option
 	if err := tx.Omit("Attributions", "TileIDs").Create(&dataset).Error; err != nil {
 		return Dataset{}, fmt.Errorf("create dataset %q: %w", dataset.Name, err)
 	}
-	writer := newSourceWriter(tx, dataset, summary)
+	writer, err := newSourceWriter(tx, dataset, summary)
+	if err != nil {
+		return Dataset{}, err
+	}
 	options.reportProgress(PhaseReading, 0)
 	fileInfo, err := formats.ReadFile(ctx, path, formats.Options{
 		ColumnMapping: options.ColumnMapping,

@@ -7,6 +7,9 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"saybite/internal/bulk"
+	"saybite/internal/importer/formats"
 )
 
 func TestImportedRestaurantIsSearchable(t *testing.T) {
@@ -20,6 +23,14 @@ func TestImportedRestaurantIsSearchable(t *testing.T) {
 	assert.Contains(t, place.Types, "italian")
 	assert.Equal(t, new(true), place.OpenNow)
 	assert.Equal(t, "© OpenStreetMap contributors", place.Attribution)
+}
+
+func TestNameIsStoredUnchanged(t *testing.T) {
+	importer := createImporter(t)
+
+	importContent(t, importer, "name,lat,lng\n"+`"Phở 東京 🍜 <b>""A"" & \u0000'); --",40.70,-74.05`, Options{})
+
+	assert.Equal(t, `Phở 東京 🍜 <b>"A" & \u0000'); --`, searchOnlyPlace(t, importer).Name)
 }
 
 func TestTimeZoneComesFromCoordinates(t *testing.T) {
@@ -36,6 +47,17 @@ func TestStatedTimeZoneOverridesCoordinates(t *testing.T) {
 	importContent(t, importer, "name,lat,lng,time_zone\nLuca,40.70,-74.05,America/Chicago\n", Options{})
 
 	assert.Equal(t, new("America/Chicago"), searchOnlyPlace(t, importer).TimeZone)
+}
+
+func TestRecordInAZoneUnknownToPostgreSQLIsSkipped(t *testing.T) {
+	summary := newSummary("restaurants")
+	writer, err := newSourceWriter(bulk.Transaction{DB: createImporter(t).db}, Dataset{}, &summary)
+	require.NoError(t, err)
+
+	require.NoError(t, writer.AddRecord(formats.Record{Name: "Luca", Lat: 40.7, Lng: -74, TimeZone: "America/Future_City"}))
+
+	require.Len(t, summary.Skipped, 1)
+	assert.EqualValues(t, causeUnsupportedTimeZone, summary.Skipped[0].Cause)
 }
 
 func TestImportAcceptsTheEdgesOfTheMap(t *testing.T) {

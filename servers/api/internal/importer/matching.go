@@ -50,10 +50,9 @@ func groupRecords(records []*sourceRecord) []recordGroup {
 		return cmp.Or(cmp.Compare(a.rank, b.rank), strings.Compare(a.dataset.Name, b.dataset.Name), cmp.Compare(a.id, b.id))
 	})
 	var groups []recordGroup
-	// Records that match share a name key or a house number, so no other pair is compared.
 	groupIndexesByKey := map[string][]int{}
 	for _, record := range records {
-		keys := append(listHouseNumbers(record.Address), record.nameKey)
+		keys := record.listCandidateKeys()
 		bestIndex := -1
 		for _, key := range keys {
 			for _, index := range groupIndexesByKey[key] {
@@ -74,6 +73,16 @@ func groupRecords(records []*sourceRecord) []recordGroup {
 		}
 	}
 	return groups
+}
+
+// listCandidateKeys returns the name key and the house numbers. Records that match share one of
+// them, so no other pair needs to be compared.
+func (r *sourceRecord) listCandidateKeys() []string {
+	keys := []string{r.nameKey}
+	for _, houseNumber := range listHouseNumbers(r.Address) {
+		keys = append(keys, trimLetter(houseNumber))
+	}
+	return keys
 }
 
 // accepts requires record to match one member and contradict none, so that a record without an

@@ -40,8 +40,8 @@ func TestRecordsOfOneRestaurantAreGrouped(t *testing.T) {
 		"one address is missing":        {{"Luca", 0, "12", "Oak St"}, {"Luca", 10, "", ""}},
 		"longer name at one address":    {{"Luca", 0, "12", "Oak St"}, {"Luca Trattoria", 10, "12", "Oak Street"}},
 		"synonyms at one address":       {{"Nino's Pizza", 0, "12", "Oak St"}, {"Pizzeria Nino", 10, "12", "Oak St"}},
-		"shortened street name":         {{"Luca", 0, "12", "Penn Ave"}, {"Luca", 10, "12", "Pennsylvania Avenue NW"}},
-		"building with several numbers": {{"Luca", 0, "12", "Oak St"}, {"Luca", 10, "12-14", "Oak St"}},
+		"shortened street name":         {{"Luca", 0, "12", "Lex Ave"}, {"Luca", 10, "12", "North Lexington Avenue"}},
+		"building with several numbers": {{"Luca", 0, "12", "Oak St"}, {"Luca", 10, "12A-14", "Oak St"}},
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Len(t, groupListings(listings...), 1)
@@ -54,6 +54,7 @@ func TestDifferentRestaurantsStayApart(t *testing.T) {
 		"equal names beyond 75 m":          {{"Luca", 0, "", ""}, {"Luca", 80, "", ""}},
 		"branches at different numbers":    {{"Luca", 0, "12", "Oak St"}, {"Luca", 30, "15", "Oak St"}},
 		"branches at hyphenated numbers":   {{"Luca", 0, "61-09", "Oak St"}, {"Luca", 30, "61-20", "Oak St"}},
+		"branches at different letters":    {{"Luca", 0, "12a", "Oak St"}, {"Luca", 30, "12B", "Oak St"}},
 		"branches on different streets":    {{"Luca", 0, "12", "Oak St"}, {"Luca", 30, "12", "Elm St"}},
 		"longer name without an address":   {{"Luca", 0, "12", "Oak St"}, {"Luca Trattoria", 10, "", ""}},
 		"different names at one address":   {{"Luca", 0, "12", "Oak St"}, {"Kumo", 0, "12", "Oak St"}},

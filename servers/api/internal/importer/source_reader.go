@@ -1,9 +1,9 @@
 package importer
 
 import (
-	"encoding/json"
 	"fmt"
 
+	"github.com/goccy/go-json"
 	"github.com/lib/pq"
 
 	"saybite/internal/bulk"

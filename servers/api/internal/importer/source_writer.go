@@ -3,13 +3,11 @@ package importer
 import (
 	"crypto/sha256"
 	"encoding/binary"
-	"encoding/json"
 	"fmt"
 	"maps"
 	"slices"
-	"sync"
 
-	"github.com/ringsaturn/tzf"
+	"github.com/goccy/go-json"
 
 	"saybite/internal/bulk"
 	"saybite/internal/geo"
@@ -20,16 +18,16 @@ import (
 // batchSize is the number of rows that one statement reads or writes. It bounds memory use.
 const batchSize = 5_000
 
-const causeDuplicateID formats.SkipCause = "duplicate id"
-
-// loadTimeZoneFinder is lazy, because decoding the zone boundaries is slow and the server never needs them.
-var loadTimeZoneFinder = sync.OnceValues(tzf.NewDefaultFinder)
+const (
+	causeDuplicateID         formats.SkipCause = "duplicate id"
+	causeUnsupportedTimeZone formats.SkipCause = "time zone unknown to PostgreSQL"
+)
 
 // sourceRow is a row of the source_records table.
 type sourceRow struct {
 	DatasetID int32
 	TileID    int32
-	// Content is a sourceContent in JSON.
+	// Content is a sourceContent in JSON. encoding/json would be the slowest step of a large import.
 	Content []byte
 }
 
@@ -42,22 +40,30 @@ type sourceContent struct {
 
 // sourceWriter is the formats.Sink that stores a file as the source records of a dataset.
 type sourceWriter struct {
-	tx        bulk.Transaction
-	dataset   Dataset
-	summary   *Summary
-	recordIDs map[uint64]bool
-	tileIDs   map[int32]bool
-	rows      []sourceRow
+	tx                 bulk.Transaction
+	dataset            Dataset
+	summary            *Summary
+	supportedTimeZones map[string]bool
+	recordIDs          map[uint64]bool
+	tileIDs            map[int32]bool
+	rows               []sourceRow
 }
 
-func newSourceWriter(tx bulk.Transaction, dataset Dataset, summary *Summary) *sourceWriter {
-	return &sourceWriter{tx: tx, dataset: dataset, summary: summary, recordIDs: map[uint64]bool{}, tileIDs: map[int32]bool{}}
+func newSourceWriter(tx bulk.Transaction, dataset Dataset, summary *Summary) (*sourceWriter, error) {
+	timeZones, err := listSupportedTimeZones(tx.DB)
+	if err != nil {
+		return nil, err
+	}
+	return &sourceWriter{
+		tx: tx, dataset: dataset, summary: summary, supportedTimeZones: timeZones,
+		recordIDs: map[uint64]bool{}, tileIDs: map[int32]bool{},
+	}, nil
 }
 
 func (w *sourceWriter) AddRecord(record formats.Record) error {
 	id := w.computeRecordID(record)
 	if w.recordIDs[id] {
-		w.AddSkippedRecord(formats.SkippedRecord{Position: "id " + record.SourceID, Cause: causeDuplicateID, Detail: fmt.Sprintf("name %q", record.Name)})
+		w.skipRecord(record, causeDuplicateID, fmt.Sprintf("id is %q", record.SourceID))
 		return nil
 	}
 	w.recordIDs[id] = true
@@ -67,6 +73,10 @@ func (w *sourceWriter) AddRecord(record formats.Record) error {
 		if record.TimeZone, err = findTimeZone(position); err != nil {
 			return err
 		}
+	}
+	if !w.supportedTimeZones[record.TimeZone] {
+		w.skipRecord(record, causeUnsupportedTimeZone, record.TimeZone)
+		return nil
 	}
 	record.Address.Country = geocoding.ResolveCountry(record.Address.Country, record.TimeZone)
 	w.summary.RecordCount++
@@ -86,6 +96,11 @@ func (w *sourceWriter) AddLandmark(landmark formats.Landmark) error {
 
 func (w *sourceWriter) AddSkippedRecord(skipped formats.SkippedRecord) {
 	w.summary.addSkippedRecord(skipped)
+}
+
+func (w *sourceWriter) skipRecord(record formats.Record, cause formats.SkipCause, detail string) {
+	position := fmt.Sprintf("%q at %g, %g", record.Name, record.Lat, record.Lng)
+	w.AddSkippedRecord(formats.SkippedRecord{Position: position, Cause: cause, Detail: detail})
 }
 
 // computeRecordID returns an identifier that is the same in every import of the dataset. A record
@@ -126,17 +141,6 @@ func (w *sourceWriter) flush() error {
 
 func (w *sourceWriter) listTileIDs() []int32 {
 	return slices.Sorted(maps.Keys(w.tileIDs))
-}
-
-func findTimeZone(position geo.Point) (string, error) {
-	finder, err := loadTimeZoneFinder()
-	if err != nil {
-		return "", fmt.Errorf("load the time zone boundaries: %w", err)
-	}
-	if timeZone := finder.GetTimezoneName(position.Lng, position.Lat); timeZone != "" {
-		return timeZone, nil
-	}
-	return "UTC", nil // The boundaries include the oceans, but have gaps at the edges of the map.
 }
 
 func hashText(text string) uint64 {

@@ -44,7 +44,7 @@ func TestInvalidRowIsReportedWithItsPositionAndCause(t *testing.T) {
 func TestRepeatedIDIsSkipped(t *testing.T) {
 	summary := importContent(t, createImporter(t), lucaCSV+"1,Ember,41.88,-87.63\n", Options{})
 
-	assert.Equal(t, []SkippedGroup{{Cause: "duplicate id", Count: 1, Examples: []string{`id 1: name "Ember"`}}}, summary.Skipped)
+	assert.Equal(t, []SkippedGroup{{Cause: "duplicate id", Count: 1, Examples: []string{`"Ember" at 41.88, -87.63: id is "1"`}}}, summary.Skipped)
 }
 
 func TestExamplesAreLimitedButEverySkippedRowIsCounted(t *testing.T) {
