@@ -32,6 +32,8 @@ describe('choosing a result', () => {
     ['number two sounds good', 2],
     ['the second 1', 2],
     ['two', 2],
+    ['number one, no wait, number two', 2],
+    ['no, the third one', 3],
   ])('by number: "%s"', (transcript, rank) => {
     expectCommand(transcript, 'directions', rank);
   });
@@ -194,6 +196,10 @@ test.each([
   'five guys',
   'something else but vegan',
   'no pizza',
+  'no one',
+  'not Late Night Izakaya',
+  'not the first one',
+  'sushi, no wait, tacos',
   'more tacos',
   'constructor',
 ])('"%s" is not a command', transcript => {

@@ -32,6 +32,10 @@ const LEADING_FILLER =
   /^(?:(?:ok|okay|alright|um+|uh+|oh|hmm+|hey|well|so|and|yes|yeah|sure|actually|maybe|just|please|saybite|lets|ill|(?:can|could|would|will) (?:you|we|i)|(?:i|we) (?:want|need|would like)(?: to)?|id like(?: to)?|i think) )+/;
 const TRAILING_FILLER = /(?: (?:please|thanks|thank you|then|for me|sounds (?:good|great)))+$/;
 
+/** Everything up to a self-correction, as in "number one, no wait, number two". */
+const RETRACTED_WORDS = /^(?:.* )?(?:wait|i mean|actually|sorry|no(?= the | number )) /;
+
+const NEGATION = /^(?:no|not) (?!\d)/;
 const CONFIRMATION = /^(?:yes|yeah|yep|sure|ok|okay|please|go|go ahead|do it|sounds good)$/;
 const PRONOUN = /^(?:it|them|there|that|(?:that|this) (?:one|place))?$/;
 
@@ -113,7 +117,10 @@ export function getIntentCommand(intent: Intent, { results }: CommandContext): C
 }
 
 function removeFiller(transcript: string): string {
-  return normalizeText(transcript).replace(TRAILING_FILLER, '').replace(LEADING_FILLER, '');
+  return normalizeText(transcript)
+    .replace(RETRACTED_WORDS, '')
+    .replace(TRAILING_FILLER, '')
+    .replace(LEADING_FILLER, '');
 }
 
 function parseResultCommand(text: string, context: CommandContext): Command | null {
@@ -142,7 +149,7 @@ function selectObject(phrase: string, context: CommandContext): Selection | null
 
 /** Parses an answer to "Which one?". */
 function parseChoice(text: string, { results, isSpoken }: CommandContext): Command | null {
-  if (results.length === 0) {
+  if (results.length === 0 || NEGATION.test(text)) {
     return null;
   }
   const phrase = text.replace(CHOICE_VERB, '');

@@ -1,4 +1,4 @@
-import { calculateDistanceM } from './distance';
+import { calculateDistanceM, getCompassDirection } from './distance';
 
 test('the distance from the equator to a pole is a quarter of the circumference', () => {
   expect(calculateDistanceM({ lat: 0, lng: 10 }, { lat: 90, lng: 0 })).toBeCloseTo(10_007_557, -1);
@@ -13,4 +13,13 @@ test('the distance crosses the antimeridian', () => {
     1112,
     0,
   );
+});
+
+test.each([
+  ['north', 60.01, 0.005],
+  ['northeast', 60.01, 0.02],
+  ['west', 60, -0.02],
+  ['southwest', 59.99, -0.02],
+])('the direction from 60, 0 is %s to %d, %d', (expected, lat, lng) => {
+  expect(getCompassDirection({ lat: 60, lng: 0 }, { lat, lng })).toBe(expected);
 });

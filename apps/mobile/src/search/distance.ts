@@ -11,6 +11,18 @@ export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+/** Returns the nearest of eight compass points, for positions up to some tens of km apart. */
+export function getCompassDirection(from: Coordinates, to: Coordinates): string {
+  const northward = toRadians(to.lat - from.lat);
+  const eastward = Math.sin(toRadians(to.lng - from.lng)) * Math.cos(toRadians(from.lat));
+  const threshold = Math.hypot(northward, eastward) * Math.sin(toRadians(22.5));
+  const nameAxis = (offset: number, positiveName: string, negativeName: string) => {
+    const name = offset >= 0 ? positiveName : negativeName;
+    return Math.abs(offset) >= threshold ? name : '';
+  };
+  return nameAxis(northward, 'north', 'south') + nameAxis(eastward, 'east', 'west');
+}
+
 /** Returns `lat` and `lng` alone, so that no other field reaches a request or the storage. */
 export function pickCoordinates({ lat, lng }: Coordinates): Coordinates {
   return { lat, lng };

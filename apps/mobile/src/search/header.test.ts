@@ -20,6 +20,7 @@ test.each<[string, Partial<Intent>]>([
   ['Bubble tea', { cuisine: 'bubble tea' }],
   ['Thai, curry', { cuisine: 'thai', keywords: ['curry'] }],
   ['Pizza or Thai', { cuisine: 'pizza / thai' }],
+  ['Ramen Ten', { keywords: ['ramen ten'] }],
   ['Places to eat', {}],
 ])('the title is "%s" for %j', (expected, intent) => {
   expect(describeIntent(intent).title).toBe(expected);

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { Intent } from '../services/apiTypes';
 import { formatClockTime, formatPriceLevel, formatRadius } from './formatting';
 import { AMENITY_LABELS, DIET_LABELS, formatType } from './labels';
-import { capitalizeFirstLetter, compactTexts, splitAlternatives } from './text';
+import { capitalizeFirstLetter, compactTexts } from './text';
 import type { CompletedSearch, DisplayFormat, RankedResult, SearchRequest } from './types';
 import { describeSharedCriteria } from './unmetCriteria';
 
@@ -22,7 +22,7 @@ export function describeRequest(
   const isPlainNearby =
     intent.distancePreference === 'near' && radiusKm === null && locationName === null;
   return {
-    title: formatTitle(intent),
+    title: formatTitle(request),
     filters: compactTexts([
       ...intent.excludedTerms.map(term => `no ${formatTerm(term)}`),
       ...intent.dietary.map(diet => DIET_LABELS[diet]),
@@ -66,13 +66,18 @@ export function getSearchCaveats(search: CompletedSearch, results: RankedResult[
   ]);
 }
 
-function formatTitle({ cuisine, keywords }: Intent): string {
-  const terms = compactTexts([cuisine, ...keywords]).map(formatTerm);
+function formatTitle({ intent: { cuisine, keywords }, isFallback }: SearchRequest): string {
+  const isRestaurantName = cuisine === null && !isFallback;
+  const terms = compactTexts([cuisine, ...keywords]).map(term =>
+    isRestaurantName ? term.replace(/\S+/g, capitalizeFirstLetter) : formatTerm(term),
+  );
   return capitalizeFirstLetter(terms.join(', ') || 'places to eat');
 }
 
+/** The server writes "pizza or tacos" as the single term `pizza / tacos`. */
 function formatTerm(term: string): string {
-  return splitAlternatives(term)
+  return term
+    .split(' / ')
     .map(text => formatType(text.replaceAll(' ', '_')))
     .join(' or ');
 }

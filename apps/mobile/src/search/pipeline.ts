@@ -71,7 +71,7 @@ export function createResultsPage(
   return {
     status: 'results',
     search,
-    results: explainCandidates(candidates.slice(0, RESULT_COUNT), search.intent),
+    results: explainCandidates(candidates.slice(0, RESULT_COUNT), search),
     remainingCandidates: candidates.slice(RESULT_COUNT),
   };
 }

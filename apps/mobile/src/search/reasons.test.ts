@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { NEW_YORK } from '../../dev/fixedPlaces';
 import { placeListArbitrary, PROPERTY_SEED } from '../../test/arbitraries';
-import { buildIntent, buildResults, type PlaceOverrides } from '../../test/builders';
+import { buildIntent, buildResults, buildSearch, type PlaceOverrides } from '../../test/builders';
 import type { Intent } from '../services/apiTypes';
 import { calculateDistanceM } from './distance';
 import { explainCandidates } from './reasons';
@@ -11,7 +11,10 @@ function explainPlaces(places: PlaceOverrides[], intent: Partial<Intent> = {}) {
   const candidates = buildResults(
     ...places.map((place, index) => ({ types: ['ramen'], distanceM: 100 * (index + 1), ...place })),
   );
-  return explainCandidates(candidates, buildIntent({ cuisine: 'ramen', ...intent }));
+  return explainCandidates(
+    candidates,
+    buildSearch({ intent: buildIntent({ cuisine: 'ramen', ...intent }) }),
+  );
 }
 
 function getReasons(places: PlaceOverrides[], intent?: Partial<Intent>): string[] {
@@ -54,11 +57,13 @@ test('records without ratings, prices and hours differ by their other facts', ()
 
 test('a fact that the others share does not serve as the difference', () => {
   const place: PlaceOverrides = { amenities: ['takeaway'] };
-  expect(getReasons([place, place, place])[1]).toBe('Ramen, second closest');
+  expect(getReasons([place, place, place])[1]).toBe('Ramen to the north');
 });
 
 test('a dish that the record does not list is never claimed', () => {
-  const reasons = getReasons([{ types: ['thai'] }, { types: ['thai'] }], { cuisine: 'pad thai' });
+  const reasons = getReasons([{ types: ['pho', 'thai'] }, { types: ['thai'] }], {
+    cuisine: 'pad thai',
+  });
   expect(reasons[0]).toBe('Closest Thai of the two');
 });
 

@@ -1,13 +1,14 @@
 import type { Amenity, Intent, Place } from '../services/apiTypes';
+import { getCompassDirection } from './distance';
 import { splitAddress } from './formatting';
+import { getSearchText } from './interpretation';
 import { AMENITY_LABELS, formatDietOptions, formatType, getSpecificTypes } from './labels';
-import { capitalizeFirstLetter, compactTexts, normalizeText, splitAlternatives } from './text';
-import type { Candidate, RankedResult } from './types';
+import { capitalizeFirstLetter, compactTexts, normalizeText } from './text';
+import type { Candidate, CompletedSearch, RankedResult } from './types';
 import { describeOwnCriteria } from './unmetCriteria';
 
 /** The number of characters that fit beside the Go button of a card. */
 const MAX_LINE_LENGTH = 30;
-const DISTANCE_ORDINALS = ['closest', 'second closest', 'a longer trip'];
 
 /** The amenities worth a mention when the request names none, most notable first. */
 const NOTABLE_AMENITIES: Amenity[] = [
@@ -22,57 +23,70 @@ const NOTABLE_AMENITIES: Amenity[] = [
   'wifi',
 ];
 
-/** Numbers `candidates` and gives each a reason that its record supports and the others' do not. */
-export function explainCandidates(candidates: Candidate[], intent: Intent): RankedResult[] {
+/** Numbers `candidates` and gives each a reason that its record supports and no other has. */
+export function explainCandidates(
+  candidates: Candidate[],
+  search: CompletedSearch,
+): RankedResult[] {
   const places = candidates.map(candidate => candidate.place);
+  const usedReasons = new Set<string>();
   return candidates.map((candidate, index) => {
     const others = candidates.filter(other => other !== candidate);
-    const warnings = describeOwnCriteria(candidate.place, places);
-    return {
-      ...candidate,
-      rank: index + 1,
-      reason:
-        warnings.join(' · ') || capitalizeFirstLetter(describeMatch(candidate, others, intent)),
-      isReasonWarning: warnings.length > 0,
-    };
+    const warning = describeOwnCriteria(candidate.place, places).join(' · ');
+    const options = listReasons(candidate, others, search).map(capitalizeFirstLetter);
+    const reason = warning || options.find(option => !usedReasons.has(option)) || 'One more option';
+    usedReasons.add(reason);
+    return { ...candidate, rank: index + 1, reason, isReasonWarning: warning !== '' };
   });
 }
 
-function describeMatch(candidate: Candidate, others: Candidate[], intent: Intent): string {
+/** Returns the reasons that are true of `candidate`, most telling first. */
+function listReasons(
+  candidate: Candidate,
+  others: Candidate[],
+  { intent, origin }: CompletedSearch,
+): string[] {
   const { place } = candidate;
   const category = formatType(getMatchedType(place, intent));
   const confirmations = getConfirmations(place, intent);
-  if (others.length === 0) {
-    const traits =
-      confirmations.length > 0 ? confirmations : [category, getTraits(place, intent)[0]];
-    return joinFacts(traits);
+  if (others.length === 0 && confirmations.length > 0) {
+    return [joinFacts(confirmations)];
   }
-  const superlative = findSuperlative(candidate, others, intent);
-  if (superlative !== null && confirmations.length === 0) {
+  const superlative = others.length > 0 && findSuperlative(candidate, others, intent);
+  if (superlative && confirmations.length === 0) {
     const scope = others.length === 1 ? 'of the two' : 'of the three';
     const reason = `${superlative} ${category} ${scope}`;
-    return reason.length <= MAX_LINE_LENGTH ? reason : `${superlative} ${scope}`;
+    return [reason.length <= MAX_LINE_LENGTH ? reason : `${superlative} ${scope}`];
   }
-  const distinction = superlative ?? findDistinction(candidate, others, intent);
-  return joinFacts([confirmations[0] ?? category, distinction]);
+  const otherTraits = others.flatMap(other => getTraits(other.place, intent));
+  const streetName = getStreetName(place.address);
+  return compactTexts([
+    superlative,
+    ...getTraits(place, intent).filter(trait => !otherTraits.includes(trait)),
+    streetName !== null && `on ${streetName}`,
+    `to the ${getCompassDirection(origin, place)}`,
+    'another option',
+  ]).map(fact => joinFacts([confirmations[0] ?? category, fact]));
 }
 
-/** Separates `facts` with commas, except in "Ramen on Oak St". */
-function joinFacts(facts: (string | undefined)[]): string {
-  return compactTexts(facts).join(', ').replace(', on ', ' on ');
+/** Separates `facts` with commas, except in "Ramen on Oak St" and "Ramen to the north". */
+function joinFacts(facts: string[]): string {
+  return facts.join(', ').replace(/,(?= on | to the )/, '');
 }
 
 /** Returns the type of `place` that the request names, else its most specific type. */
-function getMatchedType(place: Place, { cuisine, keywords }: Intent): string {
-  const terms = compactTexts([cuisine, ...keywords])
-    .flatMap(splitAlternatives)
-    .map(toSingularTerm);
+function getMatchedType(place: Place, intent: Intent): string {
+  const requestWords = toSingularWords(getSearchText(intent));
   const types = getSpecificTypes(place);
-  return types.find(type => terms.includes(toSingularTerm(type))) ?? types[0] ?? 'restaurant';
+  const isRequested = (type: string) =>
+    toSingularWords(type).every(word => requestWords.includes(word));
+  return types.find(isRequested) ?? types[0] ?? 'restaurant';
 }
 
-function toSingularTerm(text: string): string {
-  return normalizeText(text).replace(/s$/, '');
+function toSingularWords(text: string): string[] {
+  return normalizeText(text)
+    .split(' ')
+    .map(word => word.replace(/s$/, ''));
 }
 
 /** Returns the requested diets and amenities that the record confirms. */
@@ -109,22 +123,10 @@ function findSuperlative(candidate: Candidate, others: Candidate[], intent: Inte
   return superlatives[0] ?? null;
 }
 
-/** Returns a trait that none of `others` has. The order by distance always differs. */
-function findDistinction(candidate: Candidate, others: Candidate[], intent: Intent): string {
-  const otherTraits = others.flatMap(other => getTraits(other.place, intent));
-  const nearerCount = others.filter(other => other.distanceM < candidate.distanceM).length;
-  return (
-    getTraits(candidate.place, intent).find(trait => !otherTraits.includes(trait)) ??
-    DISTANCE_ORDINALS[nearerCount] ??
-    'nearby'
-  );
-}
-
 /** Returns facts from the record, most useful first. */
 function getTraits(place: Place, intent: Intent): string[] {
   const matchedType = getMatchedType(place, intent);
   const [mainType = matchedType] = getSpecificTypes(place);
-  const streetName = getStreetName(place.address);
   return compactTexts([
     place.openNow && place.closesAt === null && 'open 24 hours',
     isOpenLate(place) && 'open late',
@@ -132,7 +134,6 @@ function getTraits(place: Place, intent: Intent): string[] {
     ...place.dietary.map(formatDietOptions),
     ...getAmenityLabels(place, NOTABLE_AMENITIES),
     place.openNow && 'open now',
-    streetName !== null && `on ${streetName}`,
   ]);
 }
 

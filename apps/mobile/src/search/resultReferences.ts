@@ -14,7 +14,7 @@ const HOMOPHONES = new Map(
 );
 
 const NUMBER_REFERENCE =
-  /^(?:the )?((?:(?:number|no|option|result|choice|pin) )+)?(\w+)(?: (?:one|1|option|result|choice|place|restaurant))?$/;
+  /^(?:the )?((?:(?:number|no(?= \d)|option|result|choice|pin) )+)?(\w+)(?: (?:one|1|option|result|choice|place|restaurant))?$/;
 const PROPERTY_REFERENCE = /^(?:the (.+?)(?: one| 1| option)?|(.+) (?:one|option))$/;
 
 /** The share of a name's letters that the recognizer may get wrong. */

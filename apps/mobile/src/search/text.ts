@@ -24,8 +24,3 @@ export function formatCount(count: number, singularNoun: string): string {
 export function compactTexts(items: (string | null | undefined | false)[]): string[] {
   return [...new Set(items.filter((item): item is string => Boolean(item)))];
 }
-
-/** Splits a term of an intent, in which the server writes "pizza or tacos" as `pizza / tacos`. */
-export function splitAlternatives(term: string): string[] {
-  return term.split(' / ');
-}

@@ -76,6 +76,16 @@ test.each([
   expect(getTranscripts(history)).toEqual(['tacos', 'ramen']);
 });
 
+test('a search that is still displayed does not restore its cleared entry', async () => {
+  const history = await loadEntries([]);
+  history.saveOutcome(buildOutcome('ramen'));
+
+  history.clearHistory();
+  history.saveOutcome(buildOutcome('ramen, cheaper'));
+
+  expect(getTranscripts(history)).toEqual([]);
+});
+
 test('a failed deletion is shown', async () => {
   const history = await loadEntries([buildHistoryEntry('ramen')]);
   history.storage.setItem.mockRejectedValue(new Error('disk full'));

@@ -41,7 +41,10 @@ export interface HistoryState {
 
 export interface HistoryStore extends ReadonlyStore<HistoryState> {
   loadHistory(): Promise<void>;
-  /** Replaces the entry of the same search, and any earlier entry with the same words. */
+  /**
+   * Replaces the entry of the same search, and any earlier entry with the same words. A search
+   * whose entry was deleted is not saved again.
+   */
   saveOutcome(outcome: SearchOutcome): void;
   deleteEntry(id: string): void;
   clearHistory(): void;
@@ -59,12 +62,17 @@ export function createHistoryStore(
     defaultState: { entries: [] },
     onSaveFailure: () => showMessage('Couldn’t save the change to your history.'),
   });
+  const savedIds = new Set<string>();
+  const wasDeleted = (id: string) =>
+    savedIds.has(id) && !store.getState().entries.some(entry => entry.id === id);
+
   return {
     ...store,
     loadHistory: loadState,
     saveOutcome(outcome) {
       const entry = createEntry(outcome);
-      if (entry !== null) {
+      if (entry !== null && !wasDeleted(entry.id)) {
+        savedIds.add(entry.id);
         updateState(({ entries }) => ({ entries: insertEntry(entries, entry) }));
       }
     },

@@ -116,10 +116,10 @@ async function handleText(turn: Turn, text: string): Promise<Reply | null> {
 
 /** The stored intent includes the follow-ups. An entry without one is interpreted again. */
 function rerunEntry(turn: Turn, entry: HistoryEntry): Promise<Reply | null> {
+  // The entry starts a new search, and must not continue a displayed or pending one.
+  turn.setState(INITIAL_STATE);
   const intent = parseEntryIntent(entry);
   if (intent === null) {
-    // Otherwise the transcript could be taken for a follow-up of the displayed search.
-    turn.setState(INITIAL_STATE);
     return handleText(turn, entry.transcript);
   }
   return repeatSearch(turn, {
