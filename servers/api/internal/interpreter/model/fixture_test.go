@@ -20,8 +20,8 @@ import (
 
 // testLimits has timeouts that no test reaches by accident.
 var testLimits = Limits{
-	IntentTimeout:         time.Minute,
-	RelevanceTimeout:      time.Minute,
+	IntentTimeout:         time.Hour,
+	RelevanceTimeout:      time.Hour,
 	MaxConcurrentRequests: 1,
 	FailureThreshold:      2,
 	CooldownPeriod:        time.Hour,

@@ -98,24 +98,25 @@ func TestParserRespondsWhenModelServerIsUnreachable(t *testing.T) {
 	assert.Contains(t, fixture.log.String(), "cause=unreachable")
 }
 
-func TestParserRespondsAfterIntentTimeout(t *testing.T) {
-	limits := testLimits
-	limits.IntentTimeout = 20 * time.Millisecond
-	fixture := newFixture(t, limits, waitForCancellation)
+func TestParserRespondsAfterTheTimeoutOfEachTask(t *testing.T) {
+	testCases := map[string]struct {
+		request                         api.InterpretRequest
+		intentTimeout, relevanceTimeout time.Duration
+	}{
+		"intent":    {cravingRequest, 20 * time.Millisecond, time.Hour},
+		"relevance": {relevanceRequest, time.Hour, 20 * time.Millisecond},
+	}
+	for taskName, testCase := range testCases {
+		t.Run(taskName, func(t *testing.T) {
+			limits := testLimits
+			limits.IntentTimeout, limits.RelevanceTimeout = testCase.intentTimeout, testCase.relevanceTimeout
+			fixture := newFixture(t, limits, waitForCancellation)
 
-	fixture.assertParserResponds(t, cravingRequest)
+			fixture.assertParserResponds(t, testCase.request)
 
-	assert.Contains(t, fixture.log.String(), "task=intent cause=timeout")
-}
-
-func TestParserRespondsAfterRelevanceTimeout(t *testing.T) {
-	limits := testLimits
-	limits.RelevanceTimeout = 20 * time.Millisecond
-	fixture := newFixture(t, limits, waitForCancellation)
-
-	fixture.assertParserResponds(t, relevanceRequest)
-
-	assert.Contains(t, fixture.log.String(), "task=relevance cause=timeout")
+			assert.Contains(t, fixture.log.String(), "task="+taskName+" cause=timeout")
+		})
+	}
 }
 
 func TestParserRespondsWhileEveryRequestSlotIsTaken(t *testing.T) {
