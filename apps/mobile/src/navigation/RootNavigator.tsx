@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useRef } from 'react';
+import { Keyboard } from 'react-native';
 import { useSettings, useStores } from '../hooks/useStores';
 import { DetailScreen } from '../screens/Detail/DetailScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
@@ -48,7 +49,10 @@ export function RootNavigator({ navigationRef }: { navigationRef: NavigationRef 
       theme={colorScheme === 'dark' ? DarkTheme : DefaultTheme}
       onStateChange={resetSessionOnReturn}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenListeners={{ blur: () => Keyboard.dismiss() }}
+      >
         {isOnboardingDone ? (
           <>
             <Stack.Group screenOptions={{ animation: 'fade', animationDuration: 200 }}>

@@ -4,6 +4,8 @@ import { createStylesHook, RADIUS, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconDefinition } from './Icon';
 
+const ICON_TILE_SIZE = 36;
+
 interface ListRowProps {
   icon: IconDefinition;
   title: string;
@@ -37,11 +39,6 @@ export function ListRow({ icon, title, titleAccessory, subtitle, children }: Lis
   );
 }
 
-const ICON_TILE_SIZE = 36;
-
-/** The distance from the start of a row to its text. */
-export const ROW_TEXT_INSET = SPACING.lg + ICON_TILE_SIZE + SPACING.md;
-
 const useStyles = createStylesHook(({ colors }) => ({
   row: {
     flexDirection: 'row',
@@ -49,7 +46,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: SPACING.md,
     minHeight: 58,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.sm + 1,
   },
   iconTile: {
     width: ICON_TILE_SIZE,

@@ -20,11 +20,10 @@ interface SheetProps {
 
 /** A sheet as tall as its content. It is open while mounted; a drag or Back requests `onClose`. */
 export function Sheet({ onClose, onHeightChange, children }: SheetProps) {
-  const styles = useStyles();
   const topBarHeight = useTopBarHeight();
   useBackButton(onClose);
   return (
-    <Animated.View exiting={SlideOutDown} style={[StyleSheet.absoluteFill, styles.container]}>
+    <Animated.View exiting={SlideOutDown} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
       <BottomSheet
         // An accessible sheet would hide its controls from VoiceOver.
         accessible={false}
@@ -64,7 +63,6 @@ function SheetHandle() {
 }
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
-  container: { pointerEvents: 'box-none' },
   background: {
     pointerEvents: 'none',
     borderTopLeftRadius: RADIUS.sheet,

@@ -62,9 +62,12 @@ export function StatusMessage({
 const useStyles = createStylesHook(({ colors }) => ({
   page: {
     flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 318,
     justifyContent: 'center',
     gap: SPACING.xl,
-    paddingHorizontal: SPACING.xl,
+
     paddingBottom: '12%',
   },
   pageSummary: { alignItems: 'center', gap: SPACING.xl },

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import Svg, { Ellipse, Path } from 'react-native-svg';
 import { useTheme } from '../../theme';
@@ -19,8 +19,7 @@ interface ResultPinProps {
 export function ResultPin({ rank, isSelected }: ResultPinProps) {
   const { colors } = useTheme();
   const finalScale = isSelected ? 1 : UNSELECTED_SCALE;
-  // Android draws a marker into a bitmap when it mounts, so the pin must start at its final size.
-  const scale = useSharedValue(Platform.OS === 'android' ? finalScale : UNSELECTED_SCALE);
+  const scale = useSharedValue(finalScale);
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: ((1 - scale.get()) * PIN_HEIGHT) / 2 }, { scale: scale.get() }],
   }));

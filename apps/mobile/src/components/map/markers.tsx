@@ -10,15 +10,14 @@ interface MarkerOptions {
   onResultPress?: (result: RankedResult) => void;
 }
 
-/** Returns the markers in drawing order: the origin, the worst to the best result, the selection. */
+/** Returns the markers in drawing order: the origin, then the last result to the first. */
 export function createMarkers({
   origin,
   results,
   selectedResult,
   onResultPress,
 }: MarkerOptions): MapMarker[] {
-  const otherResults = results.filter(result => result !== selectedResult).reverse();
-  const pins = otherResults.concat(selectedResult ?? []).map(result => ({
+  const pins = [...results].reverse().map(result => ({
     ...createResultMarker(result, result === selectedResult),
     onPress: onResultPress && (() => onResultPress(result)),
   }));
@@ -27,8 +26,7 @@ export function createMarkers({
 
 function createResultMarker({ rank, place }: RankedResult, isSelected: boolean): MapMarker {
   return {
-    // A new id mounts a new marker. Android does not redraw a mounted one when its color changes.
-    id: `${rank}:${place.placeId}:${isSelected}`,
+    id: `${rank}:${place.placeId}`,
     coordinates: { lat: place.lat, lng: place.lng },
     anchor: { x: 0.5, y: 1 },
     content: <ResultPin rank={rank} isSelected={isSelected} />,

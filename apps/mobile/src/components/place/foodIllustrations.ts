@@ -41,7 +41,7 @@ import wineGlass from '@iconify-icons/noto/wine-glass';
 import type { Intent } from '../../services/apiTypes';
 import type { IllustrationSource } from '../base/Illustration';
 
-/** Each illustration with the space-separated values of `Place.types` that it stands for. */
+/** Each illustration with the space-separated place types and foods that it stands for. */
 const ILLUSTRATED_TYPES: [IllustrationSource, string][] = [
   [bagel, 'bagel jewish'],
   [
@@ -49,7 +49,7 @@ const ILLUSTRATED_TYPES: [IllustrationSource, string][] = [
     'bar pub irish_pub sports_bar dive_bar brewery beer_garden beer gastropub irish british bar_and_grill',
   ],
   [bentoBox, 'japanese izakaya hibachi'],
-  [bubbleTea, 'bubble_tea'],
+  [bubbleTea, 'bubble_tea boba'],
   [burrito, 'burrito tex_mex wrap southwestern'],
   [cocktailGlass, 'cocktail cocktail_bar nightclub'],
   [cooking, 'breakfast diner'],
@@ -72,7 +72,7 @@ const ILLUSTRATED_TYPES: [IllustrationSource, string][] = [
   [hotDog, 'hot_dog sausage food_truck'],
   [hotPepper, 'latin_american sichuan peruvian colombian salvadoran venezuelan cajun'],
   [lobster, 'seafood oyster'],
-  [meatOnBone, 'barbecue'],
+  [meatOnBone, 'barbecue bbq'],
   [pancakes, 'brunch pancake waffle crepe'],
   [pineapple, 'caribbean jamaican haitian cuban dominican puerto_rican hawaiian'],
   [pizza, 'pizza'],
@@ -112,5 +112,8 @@ export function getTypeIllustration(types: string[]): IllustrationSource {
 
 export function getIntentIllustration(intent: Intent | null): IllustrationSource {
   const terms = intent ? [intent.cuisine ?? '', ...intent.keywords, ...intent.dietary] : [];
-  return getTypeIllustration(terms.map(term => term.replaceAll(' ', '_')));
+  // After the whole term comes its last word, which names the food in "chicken tacos".
+  return getTypeIllustration(
+    terms.flatMap(term => [term.replaceAll(' ', '_'), ...term.split(' ').reverse()]),
+  );
 }

@@ -1,7 +1,10 @@
+import { useEffect } from 'react';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
-import { useLocationState, useStores } from '../../hooks/useStores';
+import { useServices } from '../../hooks/useServices';
+import { useLocationState, useSessionState, useStores } from '../../hooks/useStores';
 import { MAX_LOCATION_QUERY_LENGTH } from '../../search/geocoding';
 import type { Place } from '../../services/apiTypes';
+import { isVoiceInputSession } from '../../stores/sessionTypes';
 import { SPACING, useTheme } from '../../theme';
 import { AppText } from '../base/AppText';
 import { faLocationDot } from '../base/icons';
@@ -52,18 +55,32 @@ export function LocationField({ autoFocus, onSelect }: LocationFieldProps) {
         onSubmitEditing={selectBestMatch}
       >
         {suggestionStatus === 'loading' && (
-          <ActivityIndicator aria-hidden color={colors.secondaryLabel} style={styles.spinner} />
+          <ActivityIndicator color={colors.secondaryLabel} style={styles.spinner} />
         )}
       </TextField>
       {(suggestionStatus === 'unknown' || suggestionStatus === 'failed') && (
-        <AppText role="alert" variant="footnote" color="error" style={styles.failure}>
-          {FAILURE_MESSAGES[suggestionStatus]}
-        </AppText>
+        <FieldError message={FAILURE_MESSAGES[suggestionStatus]} />
       )}
       {suggestions.length > 0 && (
         <LocationList locations={suggestions} onSelect={selectSuggestion} />
       )}
     </View>
+  );
+}
+
+function FieldError({ message }: { message: string }) {
+  const { screenReader } = useServices();
+  const isMicrophoneOpen = useSessionState(state => isVoiceInputSession(state.session));
+  useEffect(() => {
+    if (!isMicrophoneOpen) {
+      screenReader.announceText(message);
+    }
+  }, [isMicrophoneOpen, message, screenReader]);
+
+  return (
+    <AppText role="alert" variant="footnote" color="error" style={styles.failure}>
+      {message}
+    </AppText>
   );
 }
 

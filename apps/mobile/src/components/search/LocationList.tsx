@@ -1,5 +1,7 @@
+import { View } from 'react-native';
 import type { Place } from '../../services/apiTypes';
-import { ListCard } from '../base/Card';
+import { createStylesHook, RADIUS } from '../../theme';
+import { RowList } from '../base/Card';
 import type { IconDefinition } from '../base/Icon';
 import { faCity, faLandmark, faLocationDot, faRoad, faTrainSubway } from '../base/icons';
 import { ListRow } from '../base/ListRow';
@@ -18,21 +20,33 @@ interface LocationListProps {
 }
 
 export function LocationList({ locations, onSelect }: LocationListProps) {
+  const styles = useStyles();
   return (
-    <ListCard>
-      {locations.map(location => (
-        <Touchable
-          key={location.placeId}
-          accessibilityLabel={[location.name, location.address].filter(Boolean).join(', ')}
-          onPress={() => onSelect(location)}
-        >
-          <ListRow
-            icon={ICON_BY_LOCATION_TYPE[location.types[0] ?? ''] ?? faLocationDot}
-            title={location.name}
-            subtitle={location.address}
-          />
-        </Touchable>
-      ))}
-    </ListCard>
+    <View style={styles.list}>
+      <RowList>
+        {locations.map(location => (
+          <Touchable
+            key={location.placeId}
+            accessibilityLabel={[location.name, location.address].filter(Boolean).join(', ')}
+            onPress={() => onSelect(location)}
+          >
+            <ListRow
+              icon={ICON_BY_LOCATION_TYPE[location.types[0] ?? ''] ?? faLocationDot}
+              title={location.name}
+              subtitle={location.address}
+            />
+          </Touchable>
+        ))}
+      </RowList>
+    </View>
   );
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  list: {
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    backgroundColor: colors.card,
+  },
+}));

@@ -19,8 +19,8 @@ export function SearchNotes({ session }: { session: SettledSession }) {
     <View style={styles.notes}>
       {notes.map(note => (
         <View key={note} style={styles.note}>
-          <Icon icon={faCircleInfo} color="warning" size={TYPOGRAPHY.footnote.fontSize} />
-          <AppText variant="label" color="warning" style={styles.text}>
+          <Icon icon={faCircleInfo} color="accent" size={TYPOGRAPHY.footnote.fontSize} />
+          <AppText variant="label" color="secondaryLabel" style={styles.text}>
             {note}
           </AppText>
         </View>

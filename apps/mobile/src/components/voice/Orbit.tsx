@@ -1,11 +1,9 @@
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { BRAND_COLORS, createCircleStyle, createStylesHook } from '../../theme';
-import { Illustration, type IllustrationSource } from '../base/Illustration';
+import { BRAND_COLORS, createCircleStyle } from '../../theme';
 
 const ENTRANCE_STAGGER_MS = 40;
-const ILLUSTRATION_RATIO = 0.6;
 
 interface OrbitProps {
   /** The side of the square that holds the ring and its items. */
@@ -18,7 +16,6 @@ interface OrbitProps {
 
 /** Spaces its children evenly on a ring, which it centers over its parent. */
 export function Orbit({ size, itemSize, startAngleDegrees, children }: OrbitProps) {
-  const styles = useStyles();
   const radius = (size - itemSize) / 2;
   const stepDegrees = 360 / Children.count(children);
 
@@ -45,28 +42,8 @@ export function Orbit({ size, itemSize, startAngleDegrees, children }: OrbitProp
   );
 }
 
-interface OrbitItemProps {
-  illustration: IllustrationSource;
-  size: number;
-}
-
-export function OrbitItem({ illustration, size }: OrbitItemProps) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.itemSurface, createCircleStyle(size)]}>
-      <Illustration source={illustration} size={size * ILLUSTRATION_RATIO} />
-    </View>
-  );
-}
-
-const useStyles = createStylesHook(({ colors, shadows }) => ({
-  orbit: { position: 'absolute' },
-  ring: { borderWidth: 1, borderColor: BRAND_COLORS.blue, opacity: 0.2 },
+const styles = StyleSheet.create({
+  orbit: { pointerEvents: 'box-none', position: 'absolute' },
+  ring: { pointerEvents: 'none', borderWidth: 1, borderColor: BRAND_COLORS.blue, opacity: 0.2 },
   item: { position: 'absolute' },
-  itemSurface: {
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
-    boxShadow: shadows.floating,
-  },
-}));
+});

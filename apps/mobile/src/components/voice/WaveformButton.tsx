@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { useStores } from '../../hooks/useStores';
 import { createCircleStyle } from '../../theme';
 import { Touchable } from '../base/Touchable';
@@ -22,7 +23,10 @@ export function WaveformButton({ diameter, mode }: WaveformButtonProps) {
       accessibilityLabel={mode === 'listening' ? 'Stop listening' : 'Search by voice'}
       disabled={mode === 'disabled'}
       disabledOpacity={1}
-      onPress={toggleListening}
+      onPress={() => {
+        Keyboard.dismiss();
+        toggleListening();
+      }}
       style={createCircleStyle(diameter)}
     >
       <Waveform diameter={diameter} mode={mode} />

@@ -4,7 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppText } from '../../components/base/AppText';
 import { Icon } from '../../components/base/Icon';
 import { faChevronDown, faChevronUp, faClock } from '../../components/base/icons';
-import { ListRow, ROW_TEXT_INSET } from '../../components/base/ListRow';
+import { ListRow } from '../../components/base/ListRow';
 import { Touchable } from '../../components/base/Touchable';
 import { OpenStatusLine } from '../../components/place/OpenStatusLine';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -55,7 +55,7 @@ function WeekHours({ days }: { days: DayHours[] }) {
       {days.map(({ dayName, hours }) => (
         <View key={dayName} accessible style={styles.day}>
           <AppText variant="footnoteStrong">{dayName}</AppText>
-          <AppText variant="footnote" color="secondaryLabel">
+          <AppText variant="footnote" color="secondaryLabel" style={styles.hours}>
             {hours}
           </AppText>
         </View>
@@ -67,14 +67,10 @@ function WeekHours({ days }: { days: DayHours[] }) {
 const styles = StyleSheet.create({
   week: {
     gap: SPACING.sm,
-    paddingRight: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
-    paddingLeft: ROW_TEXT_INSET,
   },
-  day: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
+  day: { flexDirection: 'row', gap: SPACING.md },
+  hours: { flex: 1, textAlign: 'right' },
 });

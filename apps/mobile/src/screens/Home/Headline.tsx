@@ -20,7 +20,7 @@ export function Prompt({ text, onOriginPress }: PromptProps) {
   const locationName = useSettings(settings => settings.typedLocation?.name);
   const originLabel = `Near ${locationName ?? 'you'}`;
   return (
-    <View style={!onOriginPress && styles.promptWithoutOrigin}>
+    <View style={[styles.headline, !onOriginPress && styles.promptWithoutOrigin]}>
       {onOriginPress && (
         <Touchable
           accessibilityLabel={originLabel}
@@ -49,7 +49,7 @@ export function LiveTranscript({ voiceInput }: { voiceInput: VoiceInputSession }
   const { partialTranscript, status } = voiceInput;
   const lastWordIndex = partialTranscript.lastIndexOf(' ') + 1;
   return (
-    <View>
+    <View style={styles.headline}>
       <View style={styles.caption}>
         <AppText variant="bodyStrong" color="accent">
           {VOICE_INPUT_CAPTIONS[status]}
@@ -70,7 +70,8 @@ export function LiveTranscript({ voiceInput }: { voiceInput: VoiceInputSession }
 }
 
 const styles = StyleSheet.create({
-  promptWithoutOrigin: { paddingVertical: SPACING.md },
+  headline: { paddingBottom: SPACING.sm },
+  promptWithoutOrigin: { paddingTop: SPACING.md },
   caption: {
     alignSelf: 'center',
     maxWidth: '100%',

@@ -2,64 +2,48 @@ import { StyleSheet, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/base/AppText';
-import { Touchable } from '../../components/base/Touchable';
-import { getTypeIllustration } from '../../components/place/foodIllustrations';
-import { Orbit, OrbitItem } from '../../components/voice/Orbit';
+import { TextButton } from '../../components/base/TextButton';
 import type { WaveformMode } from '../../components/voice/Waveform';
 import { getWaveformMode, WaveformButton } from '../../components/voice/WaveformButton';
 import { useDeviceState, useSessionState, useStores } from '../../hooks/useStores';
 import { describeError } from '../../search/messages';
 import { createCircleStyle, MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { FoodOrbit } from './FoodButtons';
 import { WaveformRings } from './WaveformRings';
 
-/** Clockwise from the top right. */
-const FOODS = ['tacos', 'pizza', 'salad', 'coffee', 'sushi', 'ramen'];
-
-// The sizes at scale 1. A small screen scales all of them down.
-const ORBIT_SIZE = 344;
-const WAVEFORM_DIAMETER = 168;
-const FOOD_BUTTON_SIZE = 56;
-const MIN_SCALE = 0.7;
+const MIN_ORBIT_SIZE = 240;
+const MAX_ORBIT_SIZE = 344;
+const MAX_WAVEFORM_DIAMETER = 168;
 
 /** The height of the bars, the prompt, the hint and the recent searches. */
-const SURROUNDING_HEIGHT = 430;
+const SURROUNDING_HEIGHT = 490;
 
 /** The large waveform, the food buttons around it, and a hint below. */
 export function VoicePanel({ isListening }: { isListening: boolean }) {
-  const { submitText } = useStores().session;
   const isOnline = useDeviceState(state => state.isOnline);
   const mode = getWaveformMode(isListening, isOnline);
 
   const frame = useSafeAreaFrame();
   const availableSize = Math.min(frame.width - 2 * SPACING.lg, frame.height - SURROUNDING_HEIGHT);
-  const scale = clamp(availableSize / ORBIT_SIZE, MIN_SCALE, 1);
-  const foodButtonSize = Math.max(FOOD_BUTTON_SIZE * scale, MIN_TOUCH_SIZE);
+  const orbitSize = clamp(availableSize, MIN_ORBIT_SIZE, MAX_ORBIT_SIZE);
+  const diameter = Math.round((MAX_WAVEFORM_DIAMETER * orbitSize) / MAX_ORBIT_SIZE);
 
   return (
     <View style={styles.panel}>
-      <View style={createCircleStyle(ORBIT_SIZE * scale)}>
-        <WaveformRings diameter={WAVEFORM_DIAMETER * scale} mode={mode} />
-        {mode === 'idle' && (
-          <Orbit size={ORBIT_SIZE * scale} itemSize={foodButtonSize} startAngleDegrees={30}>
-            {FOODS.map(food => (
-              <Touchable
-                key={food}
-                accessibilityLabel={`Search for ${food}`}
-                onPress={() => submitText(food)}
-              >
-                <OrbitItem illustration={getTypeIllustration([food])} size={foodButtonSize} />
-              </Touchable>
-            ))}
-          </Orbit>
-        )}
-        <WaveformButton diameter={WAVEFORM_DIAMETER * scale} mode={mode} />
+      <View style={createCircleStyle(orbitSize)}>
+        <WaveformRings diameter={diameter} mode={mode} />
+        <WaveformButton diameter={diameter} mode={mode} />
+        {mode === 'idle' && <FoodOrbit size={orbitSize} />}
       </View>
-      <Hint mode={mode} />
+      <View style={styles.hint}>
+        <Hint mode={mode} />
+      </View>
     </View>
   );
 }
 
 function Hint({ mode }: { mode: WaveformMode }) {
+  const { retrySearch } = useStores().session;
   const voiceErrorKind = useSessionState(({ session }) =>
     session.status === 'error' && session.request === null ? session.errorKind : null,
   );
@@ -68,9 +52,13 @@ function Hint({ mode }: { mode: WaveformMode }) {
   }
   if (voiceErrorKind) {
     return (
-      <AppText variant="calloutStrong" color="warning" isCentered>
-        {describeError(voiceErrorKind).title}
-      </AppText>
+      <>
+        <AppText variant="calloutStrong" color="warning" isCentered>
+          {describeError(voiceErrorKind).title}
+        </AppText>
+        {/* The title of `no_speech` already says to try again. */}
+        {voiceErrorKind !== 'no_speech' && <TextButton label="Retry" onPress={retrySearch} />}
+      </>
     );
   }
   return (
@@ -87,5 +75,15 @@ function Hint({ mode }: { mode: WaveformMode }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+  panel: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', marginTop: -SPACING.md },
+  hint: {
+    alignSelf: 'stretch',
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.md,
+  },
 });

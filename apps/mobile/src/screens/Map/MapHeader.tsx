@@ -42,7 +42,7 @@ function RequestSummary({ session }: { session: DisplayedSession }) {
     return (
       <View style={[styles.summary, styles.pendingSummary]}>
         <FrostedBackground borderRadius={RADIUS.tile} />
-        <ActivityIndicator aria-hidden color={colors.accent} />
+        <ActivityIndicator color={colors.accent} />
         <AppText role="heading" variant="bodyStrong">
           Finding…
         </AppText>

@@ -63,6 +63,7 @@ export function MapScreen() {
       )}
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={SPACING.sm}
         style={[styles.overlay, { marginBottom: footerHeight }]}
       >
         <MapHeader

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/base/AppText';
-import { getTypeIllustration } from '../../components/place/foodIllustrations';
-import { Orbit, OrbitItem } from '../../components/voice/Orbit';
+import { FoodDisc } from '../../components/place/FoodDisc';
+import { Orbit } from '../../components/voice/Orbit';
 import { Waveform } from '../../components/voice/Waveform';
 import { createCircleStyle, SPACING } from '../../theme';
 
@@ -21,7 +21,7 @@ export function Introduction() {
         <View style={createCircleStyle(ORBIT_SIZE)}>
           <Orbit size={ORBIT_SIZE} itemSize={FOOD_SIZE} startAngleDegrees={35}>
             {FOODS.map(food => (
-              <OrbitItem key={food} illustration={getTypeIllustration([food])} size={FOOD_SIZE} />
+              <FoodDisc key={food} food={food} size={FOOD_SIZE} />
             ))}
           </Orbit>
           <Waveform diameter={104} mode="idle" />

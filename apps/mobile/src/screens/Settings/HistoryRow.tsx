@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../../components/base/AppText';
 import { Illustration } from '../../components/base/Illustration';
@@ -18,12 +18,12 @@ interface HistoryRowProps {
 export function HistoryRow({ entry, now }: HistoryRowProps) {
   const styles = useStyles();
   const { history, session } = useStores();
-  const isSwiped = useRef(false);
+  const [isSwiped, setIsSwiped] = useState(false);
   const time = formatHistoryTime(entry.createdAt, now);
   const deleteEntry = () => history.deleteEntry(entry.id);
 
   function rerunEntry(): void {
-    if (!isSwiped.current) {
+    if (!isSwiped) {
       session.rerunHistoryEntry(entry);
     }
   }
@@ -31,8 +31,9 @@ export function HistoryRow({ entry, now }: HistoryRowProps) {
   const renderDeleteButton = () => (
     <Touchable
       accessibilityLabel={`Delete ${entry.transcript}`}
+      aria-hidden={!isSwiped}
       onPress={deleteEntry}
-      style={styles.deleteButton}
+      style={[styles.deleteButton, isSwiped && styles.revealedDeleteButton]}
     >
       <AppText variant="calloutStrong" color="onFill">
         Delete
@@ -44,8 +45,8 @@ export function HistoryRow({ entry, now }: HistoryRowProps) {
     <Swipeable
       overshootRight={false}
       renderRightActions={renderDeleteButton}
-      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-      onSwipeableClose={() => (isSwiped.current = false)}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       childrenContainerStyle={styles.surface}
     >
       <Touchable
@@ -86,6 +87,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   deleteButton: {
     justifyContent: 'center',
     paddingHorizontal: SPACING.xl,
-    backgroundColor: colors.errorFill,
   },
+  // A covered button has no color, which would show around the rounded corners of the card.
+  revealedDeleteButton: { backgroundColor: colors.errorFill },
 }));

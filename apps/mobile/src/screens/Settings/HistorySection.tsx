@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionSheet } from '../../components/base/ActionSheet';
 import { Button } from '../../components/base/Button';
@@ -10,9 +11,15 @@ import { SPACING } from '../../theme';
 import { HistoryRow } from './HistoryRow';
 import { Section } from './Section';
 
+/** Keeps the screen quick to open, and the sections below within reach. */
+const COLLAPSED_ROW_COUNT = 5;
+
 export function HistorySection({ onClearPress }: { onClearPress: () => void }) {
   const entries = useHistoryEntries();
   const now = useCurrentTime();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleEntries = isExpanded ? entries : entries.slice(0, COLLAPSED_ROW_COUNT);
+
   if (entries.length === 0) {
     return (
       <Section title="History">
@@ -29,9 +36,16 @@ export function HistorySection({ onClearPress }: { onClearPress: () => void }) {
       title="History"
       action={<TextButton label="Clear history" color="error" onPress={onClearPress} />}
     >
-      {entries.map(entry => (
+      {visibleEntries.map(entry => (
         <HistoryRow key={entry.id} entry={entry} now={now} />
       ))}
+      {visibleEntries.length < entries.length && (
+        <Button
+          label={`Show all ${entries.length}`}
+          variant="plain"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </Section>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/base/AppText';
 import { useSettings, useStores } from '../../hooks/useStores';
-import { formatRadius } from '../../search/formatting';
+import { formatRadius, formatSpokenDistance } from '../../search/formatting';
 import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '../../search/radius';
 import { MIN_TOUCH_SIZE, SPACING, useTheme } from '../../theme';
 import { SettingRow } from './Section';
@@ -27,6 +27,7 @@ export function RadiusSlider() {
       </SettingRow>
       <Slider
         accessibilityLabel="Search radius"
+        accessibilityValue={{ text: formatSpokenDistance(radiusKm * 1000, 'km') }}
         minimumValue={MIN_RADIUS_KM}
         maximumValue={MAX_RADIUS_KM}
         step={1}
