@@ -31,6 +31,7 @@ var parsingSteps = []func(spanList) spanList{
 	groupQualities,
 	applyNegations,
 	markToppings,
+	joinAlternativeNames,
 	resolveSubject,
 	markDrinksWithMeal,
 }
@@ -55,6 +56,10 @@ func parseClauses(text string) []clause {
 // isCorrection is also true for "no" before a pause: "sushi, no, tacos".
 func isCorrection(spans spanList, index int) bool {
 	current := spans[index]
+	// At the start, "make that" corrects the previous request instead.
+	if index == 0 && current.hasTag(tagReplacement) {
+		return false
+	}
 	isNo := len(current.words) == 1 && current.words[0].Normalized == "no"
 	return current.hasTag(tagCorrection) || (isNo && spans.get(index+1).followsAny(",.!…—"))
 }
@@ -72,7 +77,7 @@ func (c clause) listSubjects() spanList {
 	return c.spans.selectByTag(tagFood, tagName, tagKeyword)
 }
 
-// listFilterSpans includes a diet inside a name, because "vegan zeppole" may not be one.
+// listFilterSpans includes a diet inside a name, because "vegan kolaches" may not be one.
 func (c clause) listFilterSpans() spanList {
 	var filterSpans spanList
 	for _, s := range c.spans {

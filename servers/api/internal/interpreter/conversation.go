@@ -1,18 +1,26 @@
 package interpreter
 
 import (
+	"regexp"
 	"slices"
 
 	"saybite/internal/api"
 )
 
-// maxUnrelatedSpanCount is how much other speech can surround a food without any word of request.
+// maxUnrelatedSpanCount is how much other speech can surround a food or a word such as "place"
+// without any word of request.
 const maxUnrelatedSpanCount = 1
 
-// isIntelligible is false for hesitation and small talk, such as "um, hello".
+// gibberishPattern matches a word without a vowel that is too long for initials, and seven consonants in a row.
+var gibberishPattern = regexp.MustCompile(`(?i)^[b-df-hj-np-tv-xz]{5,}$|[b-df-hj-np-tv-xz]{7}`)
+
+// isIntelligible is false for hesitation, small talk and gibberish.
 func isIntelligible(spans spanList) bool {
-	return spans.containsTag(tagFood, tagName, tagKeyword, tagFilter, tagExcluded, tagUnsupported,
-		tagRequest, tagDining, tagVenue, tagDayPart, tagPraise, tagRating, tagOpen)
+	return spans.containsTag(tagFood, tagKeyword, tagFilter, tagExcluded, tagUnsupported,
+		tagRequest, tagDining, tagVenue, tagDayPart, tagPraise, tagRating, tagOpen, tagHoursQuestion) ||
+		slices.ContainsFunc(spans, func(s *span) bool {
+			return s.hasTag(tagName) && !gibberishPattern.MatchString(s.formatText())
+		})
 }
 
 // isFollowUp reports whether spans refine the previous search. A new food starts a
@@ -34,15 +42,20 @@ func isFollowUp(spans spanList, previous *api.Intent) bool {
 // conversation uses the same words ("the kids are asleep"), so among unrelated
 // words they count only with a word about restaurants.
 func hasKnownTerms(spans spanList) bool {
-	isAboutRestaurants := spans.containsTag(tagDining, tagVenue)
+	hasFood := slices.ContainsFunc(spans, containsCategory)
+	hasFilter := spans.containsTag(tagFilter, tagExcluded)
 	unrelatedCount := countUnrelatedSpans(spans)
-	if slices.ContainsFunc(spans, containsCategory) {
-		return isAboutRestaurants || spans.containsTag(tagRequest) || unrelatedCount <= maxUnrelatedSpanCount
+	switch {
+	case !hasFood && !hasFilter:
+		// "Somewhere quieter".
+		return spans.containsTag(tagUnsupported) && spans.containsTag(tagDining, tagVenue) && unrelatedCount == 0
+	case spans.containsTag(tagDining):
+		return true
+	case hasFood || spans.containsTag(tagVenue):
+		return spans.containsTag(tagRequest) || unrelatedCount <= maxUnrelatedSpanCount
+	default:
+		return unrelatedCount == 0
 	}
-	if isAboutRestaurants {
-		return spans.containsTag(tagFilter, tagExcluded) || (spans.containsTag(tagUnsupported) && unrelatedCount == 0)
-	}
-	return spans.containsTag(tagFilter) && unrelatedCount == 0
 }
 
 func containsCategory(s *span) bool {
@@ -52,11 +65,13 @@ func containsCategory(s *span) bool {
 // countUnrelatedSpans counts the unknown and ordinary words outside filters.
 func countUnrelatedSpans(spans spanList) int {
 	count := 0
-	for _, s := range spans {
+	for index, s := range spans {
 		if s.hasTag(tagFilter) {
 			continue
 		}
-		if s.hasTag(tagUnknown, tagOrdinary) {
+		// "A meeting" may be the occasion of a meal, and "the meeting" is another topic.
+		isTopic := s.parts.containsTag(tagQualityNoun) && spans.get(index-1).hasTag(tagArticle, tagPossessive)
+		if isTopic || s.hasTag(tagUnknown, tagOrdinary) {
 			count++
 		}
 		count += countUnrelatedSpans(s.parts)

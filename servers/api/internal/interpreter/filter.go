@@ -26,6 +26,7 @@ type filter struct {
 	OpenNow    bool       `yaml:"openNow"`
 	OpenLate   bool       `yaml:"openLate"`
 	OpenAt     string     `yaml:"openAt"`
+	IsAnyTime  bool       `yaml:"isAnyTime"`
 	IsNear     bool       `yaml:"isNear"`
 	RadiusKm   float64    `yaml:"radiusKm"`
 	SortBy     api.SortBy `yaml:"sortBy"`
@@ -90,6 +91,9 @@ func setMinPriceLevel(intent *api.Intent, level int) {
 
 // applyHours lets "now" and another time replace each other.
 func (f *filter) applyHours(intent *api.Intent) {
+	if f.IsAnyTime {
+		intent.OpenNow, intent.OpenLate, intent.OpenAt = false, false, nil
+	}
 	intent.OpenLate = intent.OpenLate || f.OpenLate
 	if f.OpenNow {
 		intent.OpenNow, intent.OpenAt = true, nil
@@ -111,10 +115,33 @@ func (f *filter) applyDistance(intent *api.Intent) {
 	}
 }
 
+// "Vegetarian instead" replaces only these. It must not withdraw a need such as gluten-free.
+var (
+	alternativeDiets = map[api.Diet]api.Diet{
+		api.DietVegetarian: api.DietVegan, api.DietVegan: api.DietVegetarian,
+		api.DietHalal: api.DietKosher, api.DietKosher: api.DietHalal,
+	}
+	alternativeAmenities = map[api.Amenity]api.Amenity{
+		api.AmenityTakeaway: api.AmenityDelivery, api.AmenityDelivery: api.AmenityTakeaway,
+	}
+)
+
+func (f *filter) getAlternative() *filter {
+	return &filter{Diet: alternativeDiets[f.Diet], Amenity: alternativeAmenities[f.Amenity]}
+}
+
 // removeFrom removes the filter's diet or amenity, and reports whether intent had it.
 func (f *filter) removeFrom(intent *api.Intent) bool {
 	previousCount := len(intent.Dietary) + len(intent.Amenities)
 	intent.Dietary = slices.DeleteFunc(intent.Dietary, func(diet api.Diet) bool { return diet == f.Diet })
 	intent.Amenities = slices.DeleteFunc(intent.Amenities, func(amenity api.Amenity) bool { return amenity == f.Amenity })
 	return len(intent.Dietary)+len(intent.Amenities) < previousCount
+}
+
+func isDietFilter(s *span) bool {
+	return s.filter != nil && s.filter.Diet != ""
+}
+
+func isDistanceFilter(s *span) bool {
+	return s.filter != nil && s.filter.IsNear
 }

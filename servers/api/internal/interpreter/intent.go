@@ -90,24 +90,16 @@ func listExcludedTerms(excluded *span) []string {
 }
 
 func (c clause) applyFilters(intent *api.Intent) {
-	filterSpans := c.listFilterSpans()
-	if c.isReplacement && slices.ContainsFunc(filterSpans, isDietFilter) {
-		intent.Dietary = dropLast(intent.Dietary)
-	}
-	if c.isReplacement && slices.ContainsFunc(filterSpans, func(s *span) bool { return s.filter.Amenity != "" }) {
-		intent.Amenities = dropLast(intent.Amenities)
-	}
-	for _, s := range filterSpans {
+	for _, s := range c.listFilterSpans() {
+		if c.isReplacement {
+			s.filter.getAlternative().removeFrom(intent)
+		}
 		s.filter.applyTo(intent)
 		// "No patio" withdraws an earlier request for one. The search cannot require its absence.
 		if s.filter.removed != nil && !s.filter.removed.removeFrom(intent) && !c.isReplacement {
 			intent.UnsupportedTerms = appendTerm(intent.UnsupportedTerms, strings.ToLower(s.formatText()))
 		}
 	}
-}
-
-func dropLast[Value any](values []Value) []Value {
-	return values[:max(len(values)-1, 0)]
 }
 
 // applyLocation joins "on Elm Street in Salem" into "Elm Street, Salem".
@@ -134,7 +126,7 @@ func isSameTerm(first, second string) bool {
 	return taxonomy.BuildNameKey(first) == taxonomy.BuildNameKey(second)
 }
 
-// truncateText counts UTF-16 code units, as the request validator does.
+// truncateText counts UTF-16 code units, as JavaScript does, which is the stricter count.
 func truncateText(text string, maxLength int) string {
 	length := 0
 	for offset, character := range text {

@@ -9,7 +9,8 @@ const minPostcode = 500
 // location that no geocoder can find, such as "near my hotel", is unsupported.
 func markLocations(spans spanList) spanList {
 	for index := 0; index < len(spans); index++ {
-		if spans[index].hasTag(tagDistrict) && !spans.get(index+1).hasTag(tagUnknown) {
+		if spans[index].hasTag(tagDistrict) {
+			spans = spans.mergeRange(index, findLocationEnd(spans, index), tagFilter)
 			spans[index].setFilter(filter{location: spans[index].formatText()})
 		} else if isLocationCue(spans, index) {
 			spans = markLocationAfter(spans, index)
@@ -29,31 +30,32 @@ func isLocationCue(spans spanList, index int) bool {
 	return spans[index].hasTag(tagLocationCue, tagAt)
 }
 
-func isDistanceFilter(s *span) bool {
-	return s.filter != nil && s.filter.IsNear
-}
-
 func markLocationAfter(spans spanList, cueIndex int) spanList {
 	determiner, start := spans.get(cueIndex+1), cueIndex+1
 	if determiner.hasTag(tagArticle, tagIndefinite, tagPossessive) {
 		start++
 	}
 	end := findLocationEnd(spans, start)
-	if end == start {
+	if end == start || isRestaurantName(spans, cueIndex, end) {
 		return spans
 	}
-	location := spans[start:end]
-	// "At" introduces a restaurant more often than a location.
-	if !spans[cueIndex].hasTag(tagLocationCue, tagOriginCue) &&
-		(!spans[end-1].hasTag(tagLocationNoun, tagDistrict) || spans.get(end).hasTag(tagCategory)) {
-		return spans
-	}
-	isGeneric := len(location) == 1 && location[0].hasTag(tagLocationNoun)
-	if isGeneric || determiner.hasTag(tagIndefinite, tagPossessive) {
+	isGeneric := end-start == 1 && spans[start].hasTag(tagLocationNoun)
+	if isGeneric || spans[cueIndex].hasTag(tagQuality) || determiner.hasTag(tagIndefinite, tagPossessive) {
 		return spans.mergeRange(cueIndex, end, tagUnsupported)
 	}
 	spans = spans.mergeRange(start, end, tagFilter)
 	return spans.mergeIntoFilter(cueIndex, start+1, filter{location: spans[start].formatText()})
+}
+
+// isRestaurantName is true for "at Luca" and "in Murphy's Pub", and false for
+// "at Union Square" and "Luca at Ashmont".
+func isRestaurantName(spans spanList, cueIndex, end int) bool {
+	cue, last, next := spans[cueIndex], spans[end-1], spans.get(end)
+	followsName := spans.get(cueIndex-1).hasTag(tagUnknown, tagProperNoun) && spans[cueIndex-1].isCapitalized()
+	if !cue.hasTag(tagLocationCue, tagOriginCue) && !followsName {
+		return !last.hasTag(tagLocationNoun, tagDistrict) || next.hasTag(tagCategory)
+	}
+	return isVenueType(next) && !next.followsPause() && !isDistanceFilter(cue)
 }
 
 // findLocationEnd returns the index after the location that begins at start, or start if there is none.
@@ -63,6 +65,8 @@ func findLocationEnd(spans spanList, start int) int {
 		current, next := spans[index], spans.get(index+1)
 		isAdjective := current.hasTag(tagNamePrefix, tagPraise, tagQuality, tagNumber)
 		switch {
+		case index == end && end > start && isStateCode(current) && !spans[start].isUpperCase():
+			return index + 1
 		case index > start && current.followsPause() && (!current.hasTag(tagUnknown) || next.hasTag(tagCategory)):
 			return end
 		case current.hasTag(tagUnknown, tagProperNoun, tagLocationNoun, tagDistrict),
@@ -79,4 +83,9 @@ func findLocationEnd(spans spanList, start int) int {
 		}
 	}
 	return end
+}
+
+// isStateCode is true for "OR" and "ME", which are otherwise English words.
+func isStateCode(s *span) bool {
+	return len(s.words) == 1 && len(s.words[0].Text) == 2 && s.isCapitalized() && s.isUpperCase()
 }

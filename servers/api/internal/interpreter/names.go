@@ -1,77 +1,19 @@
 package interpreter
 
 import (
+	"slices"
 	"strings"
-
-	"saybite/internal/taxonomy"
 )
 
-// markProperNouns finds the known words that belong to a name, by their
-// capitals ("Good Times") or their neighbors ("Ruby Tuesday", "Pick-n-Mix").
-func markProperNouns(spans spanList) spanList {
-	trustsCapitals := hasSentenceCase(spans)
-	for index, current := range spans {
-		previous, next := spans.get(index-1), spans.get(index+1)
-		// A capital on the first word of a sentence counts only with one on the second.
-		isCapitalized := trustsCapitals && current.isCapitalized() &&
-			((index > 0 && !current.followsAny(".?!")) || hasUnexpectedCapital(next))
-		switch {
-		case isCapitalized && current.hasTag(tagPraise, tagQuality, tagQualityNoun, tagNamePrefix, tagNumber, tagVenue),
-			isCapitalized && index > 0 && current.hasTag(tagOrdinary) && !current.hasTag(tagLocationNoun),
-			!current.hasTag(tagUnknown, tagCategory) && (isHyphenatedName(previous, current) || isHyphenatedName(current, next)),
-			// "Take me to On the Border".
-			current.hasTag(tagLocationCue) && current.isCapitalized() && previous.hasTag(tagNameCue):
-			current.setTag(tagProperNoun)
-		}
-	}
-	return spans
-}
-
-// hasSentenceCase is false for "Cheap Pizza Near Me" and for text in capitals.
-func hasSentenceCase(spans spanList) bool {
-	hasLowerCase := false
-	for index, current := range spans {
-		text := current.words[0].Text
-		hasLowerCase = hasLowerCase || text != strings.ToUpper(text)
-		isTitleCase := index > 0 && current.isCapitalized() && !current.followsAny(".?!")
-		if isTitleCase && (isDistanceFilter(current) || current.hasTag(tagOpen, tagRequest, tagFeatureCue)) {
-			return false
-		}
-	}
-	return hasLowerCase
-}
-
-func hasUnexpectedCapital(s *span) bool {
-	if !s.isCapitalized() || s.followsPause() || s.words[0].Text == strings.ToUpper(s.words[0].Text) {
-		return false
-	}
-	if s.category != nil {
-		return s.category.Kind != taxonomy.KindCuisine && s.category.Kind != taxonomy.KindDish
-	}
-	return s.hasTag(tagUnknown, tagOrdinary, tagQualityNoun, tagNameSuffix)
-}
-
-// isHyphenatedName is true in "Chick-fil-A", and false in "cajun-style" and "shellfish-free".
-func isHyphenatedName(first, second *span) bool {
-	return len(first.words) > 0 && len(second.words) > 0 && second.words[0].Separator == "-" &&
-		(first.hasTag(tagUnknown, tagProperNoun) || second.hasTag(tagUnknown, tagProperNoun)) &&
-		!first.hasTag(tagNegation, tagFilter) && !second.hasTag(tagAllergySuffix, tagQuality, tagOrdinary)
-}
-
-// markWeekdayNames keeps the weekday in "Ruby Tuesday".
-func markWeekdayNames(spans spanList) spanList {
-	for index, current := range spans {
-		isWeekday := current.hasTag(tagDay) && current.value < weekdayCount
-		if isWeekday && spans.get(index-1).hasTag(tagUnknown) && !current.followsPause() && !endsInS(spans[index-1]) {
-			current.setTag(tagUnknown)
-		}
-	}
-	return spans
-}
+// maxQuantity is the largest number that is read as a count of dishes.
+const maxQuantity = 20
 
 // groupNames extends each unknown word to the name or food that it is part of,
 // and decides from the context what that is.
 func groupNames(spans spanList) spanList {
+	if isBareName(spans) {
+		return spans.mergeRange(0, len(spans), tagName)
+	}
 	for index := 0; index < len(spans); index++ {
 		if !isNameAnchor(spans, index) {
 			continue
@@ -82,6 +24,7 @@ func groupNames(spans spanList) spanList {
 			spans, index = spans.mergeRange(start, end, role), start
 			continue
 		}
+		// Only the unknown words are unsupported: "a gnarly burger" still asks for a burger.
 		for _, part := range spans[start:end].selectByTag(tagUnknown, tagProperNoun) {
 			part.tags = []tag{tagQuality, tagOrdinary}
 		}
@@ -89,15 +32,26 @@ func groupNames(spans spanList) spanList {
 	return spans
 }
 
+// isBareName is true for a request that is only "the lantern room" or "1905". Without
+// "the", an unknown word before a noun such as "room" is a quality.
+func isBareName(spans spanList) bool {
+	if spans[0].hasTag(tagArticle) {
+		return len(spans) == 3 && spans[1].hasTag(tagUnknown) && spans[2].hasTag(tagQualityNoun)
+	}
+	return slices.ContainsFunc(spans, func(s *span) bool { return s.hasTag(tagNumber) && s.value > maxQuantity }) &&
+		!slices.ContainsFunc(spans, func(s *span) bool { return !isNamePart(s) })
+}
+
 // isNameAnchor reports whether the span at index can only be explained as part of a name.
 func isNameAnchor(spans spanList, index int) bool {
 	current, previous, next := spans[index], spans.get(index-1), spans.get(index+1)
 	switch {
 	case current.hasTag(tagNameSuffix):
-		return previous.hasTag(tagCategory) && !current.followsPause()
+		return previous.hasTag(tagCategory, tagLocationNoun, tagNamePrefix) && !current.followsPause()
 	case current.hasTag(tagNumber):
-		// "The 99 Restaurant". Smaller numbers count people.
-		return current.value > 20 && next.hasTag(tagDining, tagCategory)
+		// "Cafe 12" and "the 88 Diner". A small number before a food is a quantity.
+		followsCategory := previous.hasTag(tagCategory) && !current.followsPause() && current.value > 1
+		return followsCategory || (current.value > maxQuantity && next.hasTag(tagDining, tagCategory))
 	case current.hasTag(tagLocationNoun):
 		return !current.hasTag(tagQuality, tagQualityNoun) && (previous.hasTag(tagCategory) || next.hasTag(tagCategory))
 	default:
@@ -105,20 +59,18 @@ func isNameAnchor(spans spanList, index int) bool {
 	}
 }
 
+// isNamePart includes tagPM for a "p" that is no time, and thus an initial.
 func isNamePart(s *span) bool {
-	return s.hasTag(tagUnknown, tagProperNoun, tagCategory, tagNumber, tagNameSuffix, tagLocationNoun, tagDistrict, tagPreparation)
+	return s.hasTag(tagUnknown, tagProperNoun, tagCategory, tagNumber, tagNameSuffix, tagLocationNoun, tagPreparation, tagPM)
 }
 
-func findNameStart(spans spanList, start int) int {
+func findNameStart(spans spanList, anchorIndex int) int {
+	start := anchorIndex
 	for start > 0 && !spans[start].followsPause() {
-		previous, beforePrevious := spans[start-1], spans.get(start-2)
 		switch {
-		case isNamePart(previous), previous.hasTag(tagNamePrefix), isDietFilter(previous),
-			// "Great Wall" is a name, but "a great hakarl" and "serves great hakarl" are not.
-			previous.hasTag(tagPraise) && !strings.HasSuffix(previous.words[0].Normalized, "est") &&
-				!beforePrevious.hasTag(tagIndefinite, tagFoodCue, tagFeatureCue, tagDescriptionCue):
+		case isNamePart(spans[start-1]) || isNamePrefix(spans, start-1):
 			start--
-		case previous.hasTag(tagAnd, tagNameLink) && beforePrevious.hasTag(tagCategory, tagNameSuffix):
+		case spans[start-1].hasTag(tagAnd, tagNameLink) && spans.get(start-2).hasTag(tagCategory, tagNameSuffix):
 			start -= 2
 		default:
 			return start
@@ -129,32 +81,91 @@ func findNameStart(spans spanList, start int) int {
 
 func findNameEnd(spans spanList, anchorIndex int) int {
 	end := anchorIndex + 1
-	for end < len(spans) && !spans[end].followsPause() {
-		previous, current, next := spans[end-1], spans[end], spans.get(end+1)
-		followsInitial := len(previous.words[0].Text) == 1 && previous.hasTag(tagUnknown)
-		switch {
-		case isNamePart(current), followsInitial && current.hasTag(tagPraise, tagOrdinary, tagQuality):
-			end++
-		case current.hasTag(tagAnd) && next.hasTag(tagUnknown) && hasEnglishEnding(next):
-			return end
-		case isNameInfix(current) && isNamePart(next) && !next.hasTag(tagNumber) && !next.followsPause():
-			end += 2
-		default:
-			return end
-		}
+	for end < len(spans) && !spans[end].followsPause() &&
+		(isNamePart(spans[end]) || isNameInfix(spans, end) || isNameSuffix(spans, end)) {
+		end++
 	}
 	return end
 }
 
-// isNameInfix reports whether s belongs to a name when parts of the name surround it.
-func isNameInfix(s *span) bool {
-	return isDietFilter(s) || s.hasTag(tagAnd, tagNameLink, tagArticle, tagNamePrefix, tagPraise, tagQuality)
+// isNamePrefix reports whether the known word at index belongs to the name after it.
+func isNamePrefix(spans spanList, index int) bool {
+	switch current := spans[index]; {
+	case current.hasTag(tagNamePrefix) || isDietFilter(current):
+		return true
+	case current.hasTag(tagPraise):
+		// "Great Wall" is a name, but "a great kolache" and "serves great kolaches" are not.
+		return !isSuperlative(current) && !spans.get(index-1).hasTag(tagIndefinite, tagFoodCue, tagFeatureCue, tagDescriptionCue)
+	default:
+		return current.hasTag(tagOrdinary) && current.isCapitalized() && spans[index+1].isCapitalized()
+	}
 }
 
-func isDietFilter(s *span) bool {
-	return s.filter != nil && s.filter.Diet != ""
+// isNameInfix reports whether the known word at index joins the name before it to a further part.
+func isNameInfix(spans spanList, index int) bool {
+	switch current, next := spans[index], spans.get(index+1); {
+	case !isNamePart(next) || next.hasTag(tagNumber) || next.followsPause():
+		return false
+	case current.hasTag(tagAnd):
+		return current.words[0].Text == "&" || !next.hasTag(tagUnknown) || !hasEnglishEnding(next)
+	case isDietFilter(current) || current.hasTag(tagNameLink, tagArticle, tagNamePrefix, tagPraise, tagQuality):
+		return true
+	default:
+		// "North Star Grill".
+		return current.hasTag(tagOrdinary, tagRating, tagQualityNoun) && isVenueType(next)
+	}
+}
+
+// isNameSuffix reports whether the known word at index belongs to the name before it.
+func isNameSuffix(spans spanList, index int) bool {
+	previous, current := spans[index-1], spans[index]
+	switch {
+	case current.hasTag(tagDining) || isDietFilter(current):
+		return current.isCapitalized()
+	case !previous.hasTag(tagUnknown):
+		return false
+	case current.words[0].Normalized == "a":
+		// It is no article without a noun after it.
+		return index+1 == len(spans) || spans[index+1].hasTag(tagLocationCue, tagOpen)
+	default:
+		followsInitial := len(previous.words[0].Text) == 1
+		return followsInitial && current.hasTag(tagPraise, tagOrdinary, tagQuality)
+	}
+}
+
+// isVenueType is true for words such as "cafe", "pub" and "kitchen".
+func isVenueType(s *span) bool {
+	return s.hasTag(tagNameSuffix) || (s.category != nil && s.category.IsVenue())
 }
 
 func endsInS(s *span) bool {
 	return strings.HasSuffix(s.words[len(s.words)-1].Normalized, "s")
+}
+
+// joinAlternativeNames makes one subject of "Luca or Verona".
+func joinAlternativeNames(spans spanList) spanList {
+	for index := len(spans) - 2; index > 0; index-- {
+		first, or, second := spans[index-1], spans.get(index), spans.get(index+1)
+		if or.hasTag(tagOr) && first.hasTag(tagName, tagKeyword, tagCandidate) && second.hasTag(tagName, tagKeyword, tagCandidate) {
+			spans = spans.mergeRange(index-1, index+2, tagName)
+			spans[index-1].parts = slices.Concat(first.parts, spanList{or}, second.parts)
+		}
+	}
+	return spans
+}
+
+// resolveSubject leaves either one name, or foods and keywords. What else could
+// have been the subject is unsupported: no record tells whether Luca serves tiramisu.
+func resolveSubject(spans spanList) spanList {
+	subjects := spans.selectByTag(tagFood, tagName, tagKeyword, tagCandidate)
+	if len(subjects) > 0 && !subjects.containsTag(tagFood, tagName, tagKeyword) {
+		subjects[0].setTag(tagName)
+	}
+	nameIndex := subjects.findIndex(tagName)
+	for index, subject := range subjects {
+		if subject.hasTag(tagCandidate) || (nameIndex >= 0 && index != nameIndex) {
+			subject.setTag(tagUnsupported)
+		}
+	}
+	return spans
 }

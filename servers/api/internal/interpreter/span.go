@@ -63,11 +63,16 @@ func (s *span) followsPause() bool {
 }
 
 func (s *span) isCapitalized() bool {
-	if len(s.words) == 0 {
-		return false
-	}
-	firstCharacter, _ := utf8.DecodeRuneInString(s.words[0].Text)
+	return len(s.words) > 0 && isCapitalized(s.words[0])
+}
+
+func isCapitalized(word taxonomy.Word) bool {
+	firstCharacter, _ := utf8.DecodeRuneInString(word.Text)
 	return unicode.IsUpper(firstCharacter)
+}
+
+func (s *span) isUpperCase() bool {
+	return s.words[0].Text == strings.ToUpper(s.words[0].Text)
 }
 
 func (s *span) hasPossessiveEnding() bool {
@@ -118,49 +123,4 @@ func (spans spanList) mergeIntoFilter(start, end int, newFilter filter) spanList
 	spans = spans.mergeRange(start, end, tagFilter)
 	spans[start].setFilter(newFilter)
 	return spans
-}
-
-// labelWords splits words into the longest phrases that the data files know.
-func labelWords(words []taxonomy.Word) spanList {
-	normalizedWords, stems := listNormalizedWords(words), taxonomy.ListStems(words)
-	spans := make(spanList, 0, len(words))
-	for index := 0; index < len(words); {
-		next := matchSpan(words[index:], normalizedWords[index:], stems[index:])
-		// "Chili's" and "Friday's" are names.
-		if next.hasPossessiveEnding() && next.hasTag(tagCategory, tagDay) {
-			next = &span{meaning: meaning{tags: []tag{tagUnknown}}, words: next.words}
-		}
-		spans = append(spans, next)
-		index += len(next.words)
-	}
-	return spans
-}
-
-func matchSpan(words []taxonomy.Word, normalizedWords, stems []string) *span {
-	phraseMeaning, phraseLength := vocabulary.MatchPrefix(normalizedWords)
-	diet, dietLength := taxonomy.MatchDiet(stems)
-	category, categoryLength := taxonomy.MatchCategory(stems)
-	length := max(phraseLength, dietLength, categoryLength, 1)
-
-	matched := &span{words: words[:length]}
-	switch length {
-	case phraseLength:
-		matched.meaning = phraseMeaning
-	case dietLength:
-		matched.setFilter(filter{Diet: diet})
-	case categoryLength:
-		matched.setTag(tagCategory)
-		matched.category = category
-	default:
-		matched.meaning = parseUnlistedWord(normalizedWords[0])
-	}
-	return matched
-}
-
-func listNormalizedWords(words []taxonomy.Word) []string {
-	normalizedWords := make([]string, len(words))
-	for index, word := range words {
-		normalizedWords[index] = word.Normalized
-	}
-	return normalizedWords
 }

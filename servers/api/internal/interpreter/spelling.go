@@ -3,6 +3,7 @@ package interpreter
 import (
 	"cmp"
 	"maps"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -12,8 +13,12 @@ import (
 // minTypoLength protects short names, which are often one edit from a known word.
 const minTypoLength = 7
 
+const vowels = "aeiouy"
+
 var (
-	respellings = loadRespellings()
+	// restaurantPattern matches the most misspelled word of all, at any number of edits.
+	restaurantPattern = regexp.MustCompile(`^re[aeiorstu]{4,}n[aeu]?te?s?$`)
+	respellings       = loadRespellings()
 	// knownWordsByEnds groups the words of the data files by their first and last letter.
 	knownWordsByEnds = groupKnownWords()
 )
@@ -24,7 +29,8 @@ func correctSpelling(words []taxonomy.Word) []taxonomy.Word {
 	corrected := make([]taxonomy.Word, 0, len(words))
 	for index := 0; index < len(words); {
 		replacement, wordCount := respellings.MatchPrefix(normalizedWords[index:])
-		if wordCount == 0 {
+		// Two capitals in a row are a name: "Desert Rose".
+		if wordCount == 0 || (index+1 < len(words) && isCapitalized(words[index]) && isCapitalized(words[index+1])) {
 			replacement, wordCount = correctWord(words[index]), 1
 		}
 		if replacement == "" {
@@ -50,6 +56,9 @@ func correctWord(word taxonomy.Word) string {
 	if word.Text != word.Normalized || isKnownWord(word.Text) || isKnownWord(word.Stem) {
 		return ""
 	}
+	if restaurantPattern.MatchString(word.Text) {
+		return "restaurant"
+	}
 	return cmp.Or(findSimilarWord(word.Text), findSimilarWord(word.Stem))
 }
 
@@ -67,8 +76,8 @@ func findSimilarWord(word string) string {
 	return ""
 }
 
-// isOneEditApart reports whether one insertion, deletion, substitution or
-// transposition turns first into second.
+// isOneEditApart reports whether one insertion, deletion, transposition or change
+// of vowel turns first into second. Another consonant usually makes another word.
 func isOneEditApart(first, second string) bool {
 	for first != "" && second != "" && first[0] == second[0] {
 		first, second = first[1:], second[1:]
@@ -77,7 +86,8 @@ func isOneEditApart(first, second string) bool {
 		first, second = first[:len(first)-1], second[:len(second)-1]
 	}
 	isTransposition := len(first) == 2 && len(second) == 2 && first[0] == second[1] && first[1] == second[0]
-	return isTransposition || max(len(first), len(second)) == 1
+	isVowelChange := len(first) == 1 && len(second) == 1 && strings.Trim(first+second, vowels) == ""
+	return isTransposition || isVowelChange || len(first)+len(second) == 1
 }
 
 func getEnds(word string) [2]byte {

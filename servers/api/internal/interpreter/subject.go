@@ -74,25 +74,24 @@ func isOnlyCategories(spans spanList) bool {
 	})
 }
 
-// listUnknownStems omits known words that only capitals made part of a name,
-// unless the name has nothing else: "Tasty Burger" can still find burgers.
+// listUnknownStems omits the words that may only describe the name: "new" in "the new luca".
 func listUnknownStems(subject *span) []string {
-	parts := subject.parts.selectByTag(tagUnknown, tagNumber, tagLocationNoun)
-	if !subject.parts.containsTag(tagUnknown, tagCategory) {
-		parts = subject.parts
-	}
 	var stems []string
-	for _, part := range parts {
+	for _, part := range subject.parts.selectByTag(tagUnknown, tagProperNoun, tagNumber, tagLocationNoun) {
 		stems = append(stems, taxonomy.ListStems(part.words)...)
 	}
-	return stems
+	return dropUnlessAll(stems, taxonomy.IsOptionalNameWord)
 }
 
-// isNameOnly is false when every unknown word precedes the last food, as an adjective does.
+// isNameOnly is false when the unknown words may be adjectives: they precede a
+// known food, and are not spelled as a name.
 func isNameOnly(subject *span) bool {
-	return !subject.parts.containsTag(tagCategory) ||
-		subject.parts[len(subject.parts)-1].hasTag(tagUnknown) ||
-		slices.ContainsFunc(subject.parts, (*span).hasPossessiveEnding)
+	parts := subject.parts
+	if !parts.containsTag(tagCategory) || parts[len(parts)-1].hasTag(tagUnknown) {
+		return true
+	}
+	return parts.containsTag(tagUnknown) &&
+		(slices.ContainsFunc(parts, (*span).hasPossessiveEnding) || slices.ContainsFunc(parts[1:], hasUnexpectedCapital))
 }
 
 // categoryChoice lists the categories of which a place must match one.
@@ -104,7 +103,7 @@ func buildRequirements(subjects spanList) (requirements []Requirement, isDrink b
 		choices = append(choices, listChoices(subject)...)
 	}
 	// With a meal, a drink is the alcohol amenity: few pizzerias list beer.
-	choices = dropUnlessAll(choices, func(choice categoryChoice) bool { return !slices.ContainsFunc(choice, isNotAlcohol) })
+	choices = dropUnlessAll(choices, isOnlyDrinks)
 	hasPrimary := slices.ContainsFunc(choices, isPrimary)
 
 	for _, choice := range choices {
@@ -150,9 +149,15 @@ func dropModifiers(categories []*taxonomy.Category) []*taxonomy.Category {
 	})
 }
 
+func isOnlyDrinks(choice categoryChoice) bool {
+	return !slices.ContainsFunc(choice, func(category *taxonomy.Category) bool {
+		return category.IsVenue() || !category.IsAlcohol()
+	})
+}
+
 func isPrimary(choice categoryChoice) bool {
 	return slices.ContainsFunc(choice, func(category *taxonomy.Category) bool {
-		return category.Kind != taxonomy.KindVenue && category.Kind != taxonomy.KindIngredient
+		return !category.IsVenue() && isNotIngredient(category)
 	})
 }
 

@@ -71,6 +71,9 @@ func convertTo24Hour(hour int, spans spanList, cue, suffix *span) int {
 	dayPart := spans.get(spans.findIndex(tagDayPart))
 	var isAM bool
 	switch {
+	case hour == 0 && cue.hasTag(tagUntil):
+		// People say "until 12 pm" for midnight.
+		isAM = true
 	case suffix.hasTag(tagAM, tagPM):
 		isAM = suffix.hasTag(tagAM)
 	case dayPart.hasTag(tagDayPart):
@@ -113,7 +116,7 @@ func markOpeningHours(spans spanList) spanList {
 		hours = buildTimeFilter(spans, partIndex)
 	case isScheduled && hasDay && (dayIndex != todayIndex || !hasHoursFilter):
 		hours = filter{OpenAt: dayNames[dayIndex]}
-	case asksIfOpen && !hasHoursFilter:
+	case asksIfOpen && !hasHoursFilter && !asksForBreakfastHours(spans):
 		hours = filter{OpenNow: true}
 	default:
 		return spans
@@ -122,6 +125,12 @@ func markOpeningHours(spans spanList) spanList {
 		s.tags, s.filter = slices.Concat(s.tags, []tag{tagFilter}), &hours
 	}
 	return spans
+}
+
+// asksForBreakfastHours is true for "open for breakfast", which the subject answers.
+func asksForBreakfastHours(spans spanList) bool {
+	openIndex := spans.findIndex(tagOpen)
+	return spans.get(openIndex+1).hasTag(tagFeatureCue) && isMorningFood(spans.get(openIndex+2))
 }
 
 func findDay(spans spanList) (dayIndex int, hasDay bool) {

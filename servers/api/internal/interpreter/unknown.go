@@ -11,7 +11,7 @@ const minInflectedLength = 6
 // englishEndings mark adjectives, adverbs, verbs and abstract nouns, which are rarely foods or names.
 var englishEndings = []string{
 	"able", "ance", "cy", "ed", "ence", "est", "ful", "gy", "hy", "ible", "ical", "ing", "ish", "ive", "ky",
-	"less", "ly", "ment", "ness", "onal", "ous", "py", "sy", "tic", "tion", "tions", "ty", "zy",
+	"less", "ly", "ment", "ness", "onal", "ous", "py", "sy", "tic", "tion", "tions", "ity", "zy",
 }
 
 // classifyUnknownPhrase decides what spans[start:end] is: tagName, tagKeyword,
@@ -20,24 +20,37 @@ func classifyUnknownPhrase(spans spanList, start, end int) tag {
 	phrase, next := spans[start:end], spans.get(end)
 	cue, isIndefinite := findCue(spans, start)
 	hasCategory := phrase.containsTag(tagCategory)
-	followsNameCue := (cue.hasTag(tagNameCue) || isDistanceFilter(cue)) && !isIndefinite
+	followsNameCue := (cue.hasTag(tagNameCue) || isSortFilter(cue)) && !isIndefinite
+	followsFoodCue := cue.hasTag(tagFoodCue) && !strings.HasSuffix(spans[start].words[0].Normalized, "ly")
 
 	switch {
 	case len(phrase) == len(spans), isSpelledAsName(phrase, start):
 		return tagName
-	case hasOnlyEnglishWords(phrase) && isDescription(phrase, next, followsNameCue, isIndefinite):
+	case hasOnlyEnglishWords(phrase) && isDescription(spans, start, end, followsNameCue || followsFoodCue, isIndefinite):
 		return tagUnsupported
-	case followsNameCue:
+	case followsNameCue, spans[end-1].hasTag(tagNameSuffix):
 		return tagName
-	case hasCategory && !cue.hasTag(tagDescriptionCue):
+	case hasCategory && !cue.hasTag(tagDescriptionCue), isVenueType(spans[end-1]):
 		return tagKeyword
 	case next.hasTag(tagQualityNoun), cue.hasTag(tagDescriptionCue, tagPossessive), cue.hasTag(tagFeatureCue) && isIndefinite:
 		return tagUnsupported
-	case cue.hasTag(tagFoodCue, tagNegation):
+	// In "a tonys", the final "s" is a possessive without its apostrophe.
+	case cue.hasTag(tagFoodCue, tagNegation), isIndefinite && endsInS(spans[end-1]):
 		return tagKeyword
+	case describesGenericPlace(spans, start, end):
+		return tagUnsupported
 	default:
 		return tagCandidate
 	}
+}
+
+// describesGenericPlace is true for the rest of "a restaurant ...", which asks for no
+// particular one. One word after "with" or "has" may still be a food.
+func describesGenericPlace(spans spanList, start, end int) bool {
+	previous := spans.get(start - 1)
+	mayBeFood := previous.hasTag(tagFeatureCue) && end-start == 1 && !spans.get(end).hasTag(tagOrdinary)
+	mayBeCuisine := spans.get(end).hasTag(tagDining)
+	return spans[:start].containsTag(tagDining, tagVenue) && !previous.hasTag(tagDining) && !mayBeFood && !mayBeCuisine
 }
 
 // findCue returns the span that introduces the phrase at start, and whether "a" or "some" follows it.
@@ -45,6 +58,10 @@ func findCue(spans spanList, start int) (cue *span, isIndefinite bool) {
 	index := start - 1
 	for ; spans.get(index).hasTag(tagArticle, tagIndefinite, tagPraise, tagQuality); index-- {
 		isIndefinite = isIndefinite || spans[index].hasTag(tagIndefinite)
+	}
+	// After a noun, "is" introduces a description: "which diner is dodgy".
+	if spans.get(index).hasTag(tagIs) && spans.get(index-1).hasTag(tagCategory, tagDining, tagVenue, tagQuality, tagQualityNoun) {
+		return &span{}, isIndefinite
 	}
 	return spans.get(index), isIndefinite
 }
@@ -61,11 +78,20 @@ func isSpelledAsName(phrase spanList, start int) bool {
 
 // isDescription separates "a gnarly burger" and "the swankiest place" from
 // "find lucky noodle" and "directions to harvest".
-func isDescription(phrase spanList, next *span, followsNameCue, isIndefinite bool) bool {
-	if phrase.containsTag(tagCategory) {
-		return isIndefinite && phrase[len(phrase)-1].hasTag(tagCategory)
+func isDescription(spans spanList, start, end int, followsCue, isIndefinite bool) bool {
+	if spans[start:end].containsTag(tagCategory) {
+		return (isIndefinite || isSuperlative(spans[start])) && spans[end-1].hasTag(tagCategory)
 	}
-	return !followsNameCue || next.hasTag(tagDining, tagVenue, tagQualityNoun)
+	return !followsCue || spans.containsTag(tagCategory) || spans.get(end).hasTag(tagDining, tagVenue, tagQualityNoun)
+}
+
+func isSuperlative(s *span) bool {
+	return strings.HasSuffix(s.words[0].Normalized, "est")
+}
+
+// isSortFilter is true for "the nearest", which introduces a name.
+func isSortFilter(s *span) bool {
+	return s.filter != nil && s.filter.SortBy != ""
 }
 
 func hasOnlyEnglishWords(phrase spanList) bool {
@@ -78,27 +104,6 @@ func hasEnglishEnding(s *span) bool {
 	return len(word) >= minInflectedLength && slices.ContainsFunc(englishEndings, func(ending string) bool {
 		return strings.HasSuffix(word, ending)
 	})
-}
-
-// resolveSubject leaves either one name, or foods and keywords. What else could
-// have been the subject is unsupported: no record tells whether Luca serves tiramisu.
-func resolveSubject(spans spanList) spanList {
-	subjects := spans.selectByTag(tagFood, tagName, tagKeyword, tagCandidate)
-	if len(subjects) == 0 {
-		return spans
-	}
-	// A final "s" is probably a possessive without its apostrophe.
-	if first := subjects[0]; first.hasTag(tagCandidate) && !subjects.containsTag(tagName) &&
-		(endsInS(first) || !subjects.containsTag(tagFood, tagKeyword)) {
-		first.setTag(tagName)
-	}
-	nameIndex := subjects.findIndex(tagName)
-	for index, subject := range subjects {
-		if subject.hasTag(tagCandidate) || (nameIndex >= 0 && index != nameIndex) {
-			subject.setTag(tagUnsupported)
-		}
-	}
-	return spans
 }
 
 // groupQualities merges the words of each quality, such as "great ocean view", and marks it unsupported.

@@ -10,11 +10,12 @@ import (
 // tag is a role of a phrase in a request. A phrase can have several.
 type tag string
 
-// Tags of data/grammar.yaml and data/qualities.yaml, which describe each one.
+// Tags of data/grammar.yaml, data/filler.yaml and data/qualities.yaml, which describe each one.
 const (
 	tagArticle        tag = "article"
 	tagIndefinite     tag = "indefinite"
 	tagPossessive     tag = "possessive"
+	tagIs             tag = "is"
 	tagAnd            tag = "and"
 	tagOr             tag = "or"
 	tagClauseStart    tag = "clauseStart"
@@ -32,6 +33,7 @@ const (
 	tagNameSuffix     tag = "nameSuffix"
 	tagNameLink       tag = "nameLink"
 	tagProperNoun     tag = "properNoun"
+	tagCapitalized    tag = "capitalized"
 	tagLocationCue    tag = "locationCue"
 	tagOriginCue      tag = "originCue"
 	tagLocationNoun   tag = "locationNoun"

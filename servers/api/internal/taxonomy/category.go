@@ -19,7 +19,9 @@ const (
 	KindDish Kind = "dish"
 	// KindCuisine is a national or regional cuisine.
 	KindCuisine Kind = "cuisine"
-	// KindAlcohol is an alcoholic drink or a type of bar.
+	// KindBar is a type of place that serves alcohol, such as a pub.
+	KindBar Kind = "bar"
+	// KindAlcohol is an alcoholic drink that places specialize in, such as wine.
 	KindAlcohol Kind = "alcohol"
 	// KindVenue is a type of place that serves food, such as a diner.
 	KindVenue Kind = "venue"
@@ -77,9 +79,15 @@ func (category *Category) IsMenuItem() bool {
 
 // IsAlcohol reports whether the category is a bar or a drink that bars serve.
 func (category *Category) IsAlcohol() bool {
-	return category.Kind == KindAlcohol || slices.ContainsFunc(category.TypicalOf, func(other *Category) bool {
-		return category.Kind == KindDish && other.Kind == KindAlcohol
-	})
+	if category.Kind == KindDish {
+		return slices.ContainsFunc(category.TypicalOf, (*Category).IsAlcohol)
+	}
+	return category.Kind == KindBar || category.Kind == KindAlcohol
+}
+
+// IsVenue reports whether the category is a type of place, with or without food.
+func (category *Category) IsVenue() bool {
+	return category.Kind == KindVenue || category.Kind == KindBar
 }
 
 // listSearchTerms returns the search terms of the category and of all its ancestors.
@@ -139,7 +147,7 @@ func (trie *categoryTrie) addDishes(dishesByCategoryID map[string]PhraseList) {
 			dish.TypicalOf = append(dish.TypicalOf, trie.mustFindCategory(id))
 		}
 	}
-	// A dish of only one category implies it: a place that lists dosa is South Indian.
+	// A dish of only one category implies it: a place that lists dosa is Indian.
 	for _, dish := range dishes {
 		if len(dish.TypicalOf) == 1 {
 			dish.Parents = dish.TypicalOf
@@ -149,7 +157,7 @@ func (trie *categoryTrie) addDishes(dishesByCategoryID map[string]PhraseList) {
 
 // addCategory adds a category whose ID is the first of its spellings.
 func (trie *categoryTrie) addCategory(kind Kind, spellings []string) *Category {
-	category := &Category{ID: formatTypeID(spellings[0]), Kind: kind}
+	category := &Category{ID: FormatTypeID(spellings[0]), Kind: kind}
 	for _, spelling := range spellings {
 		if existing := trie.findCategory(spelling); existing != nil && existing != category {
 			panic(fmt.Sprintf("phrase %q is declared for both %s and %s", spelling, existing.ID, category.ID))
@@ -176,6 +184,7 @@ func (trie *categoryTrie) mustFindCategory(id string) *Category {
 	return category
 }
 
-func formatTypeID(text string) string {
+// FormatTypeID returns text in the snake case of a place's types.
+func FormatTypeID(text string) string {
 	return strings.ReplaceAll(NormalizeText(text), " ", "_")
 }

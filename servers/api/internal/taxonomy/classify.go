@@ -17,7 +17,7 @@ const (
 const genericType = "restaurant"
 
 // kindsBySpecificity orders a place's types, most specific first.
-var kindsBySpecificity = []Kind{KindSpecialty, KindCuisine, KindDish, KindVenue, KindAlcohol, KindIngredient}
+var kindsBySpecificity = []Kind{KindSpecialty, KindCuisine, KindDish, KindVenue, KindBar, KindAlcohol, KindIngredient}
 
 // Classification is what the taxonomy derives from a restaurant record.
 type Classification struct {
@@ -67,7 +67,7 @@ func parseTypes(rawTypes []string) (categories []*Category, otherTypes []string)
 	for _, rawType := range rawTypes {
 		if found := findCategories(TokenizeText(rawType)); len(found) > 0 {
 			categories = append(categories, found...)
-		} else if id := formatTypeID(rawType); id != "" && utf8.RuneCountInString(id) <= maxTypeLength {
+		} else if id := FormatTypeID(rawType); id != "" && utf8.RuneCountInString(id) <= maxTypeLength {
 			otherTypes = append(otherTypes, id)
 		}
 	}

@@ -3,6 +3,7 @@
 package taxonomy
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 	"unicode"
@@ -37,6 +38,15 @@ var stemEndings = []struct{ suffix, replacement string }{
 
 // optionalNameWords are the words that people add to a restaurant's name or omit from it.
 var optionalNameWords = []string{"the", "and", "n", "restaurant"}
+
+// nameAbbreviations gives one spelling to the stems that a name has in either of two.
+var nameAbbreviations = map[string]string{
+	"1": "one", "2": "two", "3": "three", "4": "four", "5": "five", "6": "six", "7": "seven", "8": "eight",
+	"9": "nine", "10": "ten", "11": "eleven", "12": "twelve", "13": "thirteen", "14": "fourteen",
+	"15": "fifteen", "16": "sixteen", "17": "seventeen", "18": "eighteen", "19": "nineteen", "20": "twenty",
+	"mr": "mister", "dr": "doctor", "mt": "mount", "saint": "st", "street": "st", "bro": "brother",
+	"company": "co", "barbecue": "bbq", "barbeque": "bbq", "grille": "grill",
+}
 
 // SplitWords returns the words of text. An ampersand is a word, and so is each
 // Han character, because Chinese and Japanese have no spaces.
@@ -81,6 +91,9 @@ func ListStems(words []Word) []string {
 // SplitNameWords returns the stems that identify a restaurant's name.
 func SplitNameWords(name string) []string {
 	stems := TokenizeText(name)
+	for index, stem := range stems {
+		stems[index] = cmp.Or(nameAbbreviations[stem], stem)
+	}
 	requiredStems := slices.DeleteFunc(slices.Clone(stems), IsOptionalNameWord)
 	if len(requiredStems) == 0 {
 		return stems
@@ -136,6 +149,11 @@ func measureWord(text string) int {
 }
 
 func normalizeWord(text string) string {
+	// Most words are plain ASCII, and an import normalizes millions of them.
+	isSpecial := func(character rune) bool { return character > unicode.MaxASCII || !isAlphanumeric(character) }
+	if !strings.ContainsFunc(text, isSpecial) {
+		return strings.ToLower(text)
+	}
 	decomposed := letterReplacer.Replace(strings.ToLower(norm.NFKD.String(text)))
 	return norm.NFC.String(strings.Map(func(character rune) rune {
 		// Marks outside this block, such as Thai vowels, change the word and are kept.

@@ -26,23 +26,23 @@
     sit|seating|seats|tables|table outside|outdoors
 - filter: { amenity: takeaway }
   phrases:
-    takeout|takeaway|carryout|takeouts service?, take|carry out service?, take away|home, to go, pick up,
+    takeout|takeaway|carryout|takeouts service?, take|carry out|outs service?, take away|home, to go, pick up,
     pickup, curbside, curb side?
 - filter: { amenity: delivery }
   phrases: delivery service?, deliver, delivers, delivered, delivering, deliveries, order in
 - filter: { amenity: wifi }
-  phrases: free? wifi|internet|wireless access|connection?, hotspot, wlan
+  phrases: free? wifi|internet|wireless access|connection?, free? wi fi, hotspot, wlan
 - filter: { amenity: wheelchair }
   phrases:
     wheelchair|wheelchairs|handicap|handicapped|disabled|disability access|accessible|accessibility|ramp|friendly?,
     wheel chair access|accessible?, accessible, step free, no stairs|steps
 - filter: { amenity: parking }
   phrases: free|easy|ample|valet|street? parking lot|garage|deck|spot|space|spaces?, valet service?,
-    off street parking, on site parking, easy|place|somewhere to park, can park, park my car
+    off street parking, on site parking, easy|place|somewhere to park, can|easily|i|we|you|to park, i|we|you can park, park my|our|the car
 - filter: { amenity: kid_friendly }
   phrases:
-    kid|kids|child|children|childrens|childs|family|families|toddler|toddlers|baby friendly|oriented|menu|menus|meal|meals?,
-    family style, kids|children eat free, play area|areas|room|place|ground, playground, playgrounds,
+    kid|kids|child|children|childrens|childs|family|families|toddler|toddlers friendly|oriented|menu|menus|meal|meals?,
+    baby friendly, my|our|a baby, family style, kids|children eat free, play area|areas|room|place|ground, playground, playgrounds,
     playroom, playplace, high chair|chairs, highchair, highchairs, little ones
 - filter: { amenity: dog_friendly }
   phrases: dog|dogs|pet|pets|puppy|pup friendly|allowed|welcome, my|our|the|a|your dog|puppy|pet, dogs, pets
@@ -60,15 +60,16 @@
 
 # Price
 - filter: { maxPriceLevel: 1 }
-  phrases: cheapest, dirt|super cheap, least expensive, lowest price|prices|priced|cost, dollar|value menu
+  phrases: cheapest, dirt|super cheap, least expensive, lowest|least price|prices|priced|cost, dollar|value menu, a dollar|buck
 - filter: { maxPriceLevel: 2 }
   phrases:
     cheap, cheaply, cheapish, inexpensive, inexpensively, affordable, affordably, economical, frugal,
     thrifty, bargain, bargains, budget|wallet friendly, budget, broke, reasonable, reasonably, moderate,
     moderately, midrange, midpriced, mid|middle|medium range|level,
     low|fair|fairly|decent|decently|average|mid|medium|modest|modestly|well|nicely|competitive|competitively price|prices|priced|pricing|cost,
-    good|great|best|nice|right|amazing|excellent|ok|okay|wonderful|fantastic|awesome price|prices|priced|pricing,
-    prices are good|low|fair|great, wont|doesnt|not|without break|breaking the bank,
+    good|great|best|nice|right|amazing|excellent|ok|okay|wonderful|fantastic price|prices|priced|pricing,
+    awesome|terrific|incredible|fine price|prices|priced|pricing, not so|too? bad price|prices,
+    price|prices that? is|are good|low|fair|great|right|decent|ok, wont|doesnt|not|without break|breaking the bank,
     dont|doesnt|wont|not|without have|cost|spend|spending|pay too? much money?,
     dont|doesnt|wont|not|without cost|spend|spending|pay a lot|fortune, dont have a lot of money|cash,
     dont want to spend|pay too? much, dont want to spend|pay a lot|fortune, short|low|tight on cash|money,
@@ -104,11 +105,13 @@
   phrases:
     late, latenight, late night|nite, late at night, open|opened later|latest, open the latest,
     after hours, night owl|owls, middle of the night
+- filter: { isAnyTime: true }
+  phrases: doesnt|dont have|need to be open now|late?, open or not|closed, even if its|theyre? closed
 # Almost every place that is open at 04:00 never closes.
 - filter: { openLate: true, openAt: '04:00' }
   phrases:
     24 hour|hours|hr|hrs|h|7, 24hr, 24hrs, 24h, 24 by|x 7, twenty four hour|hours|seven, all night long?,
-    all day and night, around|round the clock, overnight, never closes, always open
+    all day and night, around|round the clock, overnight, never closes, always open, open all the time
 
 # Distance
 - filter: { isNear: true }
@@ -117,7 +120,7 @@
     not|isnt|arent too|very|that|so? far, in town|area,
     in|around|near the|this|my|our area|neighborhood|neighbourhood|vicinity|town|city,
     near|around|by|from|of|to my|our|this? current? location|position, around the corner,
-    down the street|road|block, short drive|distance|ride, this side|part of town
+    down the street|road|block, short|reasonable drive|distance|ride, this side|part of town
 - filter: { isNear: true, radiusKm: 1 }
   phrases: walking distance, walkable, short|quick walk, can walk to
 - filter: { isNear: true, sortBy: distance }

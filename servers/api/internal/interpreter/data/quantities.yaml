@@ -43,12 +43,12 @@ number:
 # Kilometers per unit. A minute is at 30 km/h, or at 4.8 km/h on foot.
 distanceUnit:
   0.0003048: feet, foot, ft
-  0.0009144: yard, yards
+  0.0009144: yards
   0.001: meter, meters, metre, metres, m
   0.08: minute|minutes|min|mins walk|walking|stroll, minute|minutes|min|mins on|by foot
   0.15: block, blocks, city blocks
   0.5: minute|minutes|min|mins drive|driving|ride?
-  1: kilometer, kilometers, kilometre, kilometres, km, kms, k
+  1: kilometer, kilometers, kilometre, kilometres, km, kms
   1.609344: mile, miles, mi
   2.414016: mile and a half
 
@@ -60,11 +60,11 @@ clockTime:
 # The hour that stands for a part of the day.
 dayPart:
   7: early, early morning, early in the morning
-  9: morning, mornings
+  9: in the morning, morning, mornings
   12.5: lunch, lunches, lunchtime, luncheon
-  15: afternoon, afternoons, late lunch|afternoon
+  15: in the afternoon, afternoon, afternoons, late lunch|afternoon
   17: early dinner|supper|evening
-  19: dinner, dinners, dinnertime, supper, evening, evenings
+  19: dinner, dinners, dinnertime, supper, in the evening, evening, evenings
   21: night, nights, tonight, tonite, nite
 
 # The index in dayNames.

@@ -34,8 +34,8 @@ cuisine:
   cajun: { parents: american, synonyms: creole }
   southwestern:
     parents: american
-    synonyms: south western, new mexican
-  hawaiian: { parents: american, synonyms: polynesian }
+    synonyms: south western
+  hawaiian: { synonyms: polynesian }
   canadian: {}
   australian: { synonyms: aussie }
   asian:
@@ -74,14 +74,15 @@ cuisine:
   filipino:
     parents: asian
     synonyms: philippine, filipina, phillipino, pinoy
+  south_asian: {}
   indian:
-    parents: asian
-    synonyms: north|east indian, south asian, punjabi, rajasthani, gujarati, desi
+    parents: south asian
+    synonyms: north|east indian, punjabi, rajasthani, gujarati, desi
   south_indian: { parents: indian }
-  pakistani: { parents: asian }
-  bangladeshi: { parents: asian, synonyms: bengali }
-  sri_lankan: { parents: asian }
-  himalayan: { parents: asian }
+  pakistani: { parents: south asian }
+  bangladeshi: { parents: south asian, synonyms: bengali }
+  sri_lankan: { parents: south asian }
+  himalayan: { parents: south asian }
   nepalese:
     parents: himalayan
     synonyms: nepali, nepal
@@ -147,6 +148,8 @@ cuisine:
   russian: { parents: eastern european }
   ukrainian: { parents: eastern european }
   czech: { parents: eastern european }
+  slovak: { parents: eastern european }
+  lithuanian: { parents: eastern european }
   hungarian: { parents: eastern european }
   romanian: { parents: eastern european }
   balkan: { parents: eastern european }
@@ -154,6 +157,7 @@ cuisine:
   croatian: { parents: balkan }
   serbian: { parents: balkan }
   bosnian: { parents: balkan }
+  slovenian: { parents: balkan }
   albanian: { parents: balkan }
   latin_american:
     synonyms: latin, latino, latin america, hispanic
@@ -166,6 +170,9 @@ cuisine:
     parents: central american
     synonyms: el? salvadorian, salvadorean, el salvadoran, pupuseria
   guatemalan: { parents: central american }
+  nicaraguan: { parents: central american }
+  costa_rican: { parents: central american }
+  panamanian: { parents: central american }
   honduran: { parents: central american }
   south_american: { parents: latin american }
   peruvian: { parents: south american }
@@ -287,9 +294,7 @@ specialty:
   pastry:
     parents: bakery
     synonyms: patisserie, pasticceria, konditorei
-  donut:
-    parents: bakery, dessert
-    synonyms: doughnut
+  donut: { synonyms: doughnut }
   pretzel: {}
   dessert:
     isModifier: true
@@ -340,14 +345,14 @@ venue:
     synonyms: all you can eat buffet?, smorgasbord
   fast_food:
     synonyms: fastfood, junk food
-  food_truck:
-    synonyms: food cart|stand, street food
+  food_truck: { synonyms: food cart|stand }
+  street_food: {}
   food_court: { synonyms: food hall }
   cafeteria: { synonyms: canteen }
 
-alcohol:
+bar:
   bar:
-    synonyms: saloon, lounge, drinks, nightcap, watering hole
+    synonyms: saloon, drinks, nightcap, watering hole
   pub:
     parents: bar
     synonyms: tavern, public house, alehouse, ale house
@@ -358,14 +363,17 @@ alcohol:
     parents: bar
     synonyms: microbrewery, micro brewery, brewpub, brew pub|house, brewhouse, brewing, taproom, tap room
   beer_garden: { parents: bar, synonyms: biergarten }
+  lounge: {}
   nightclub: { synonyms: night club }
-  beer:
-    synonyms: craft|draft|draught beer, microbrew
-  wine: { synonyms: red|white wine }
   wine_bar:
     parents: bar, wine
     synonyms: winery, enoteca
-  cocktail: { synonyms: mixed drink }
   cocktail_bar:
     parents: bar, cocktail
     synonyms: cocktail lounge, speakeasy
+
+alcohol:
+  beer:
+    synonyms: craft|draft|draught beer, microbrew
+  wine: { synonyms: red|white wine }
+  cocktail: { synonyms: mixed drink }

@@ -10,4 +10,5 @@ garlic, mushroom, truffle, spinach, kale, lettuce, cabbage, broccoli, cauliflowe
 artichoke, eggplant/aubergine, zucchini, okra, pumpkin, carrot, cucumber, avocado, jalapeno, pickle,
 vegetable/veggie, fruit, pineapple, strawberry, blueberry, raspberry, banana, mango, coconut, peach,
 vanilla, caramel, nut/tree nut, peanut, almond, pecan, walnut, pistachio, sesame, soy/soya,
-sauce, gravy, broth, pesto, marinara, salsa, mayonnaise/mayo, cilantro
+sauce, gravy, broth, pesto, marinara, salsa, mayonnaise/mayo, cilantro, oat milk, almond milk,
+soy milk, pumpkin spice
