@@ -30,6 +30,29 @@ body * {
   outline: none;
 }
 
+/* react-native-web draws a Material switch. These rules give it the iOS shape. */
+.phone div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  & > div:nth-child(1) {
+    height: 100% !important;
+    border-radius: 16px !important;
+  }
+
+  & > div:nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin-top: 2px;
+    background: #fff !important;
+    translate: 2px;
+  }
+
+  &:has(> input:checked) > div:nth-child(2) {
+    translate: -9px;
+  }
+}
+
 .page-wide .phone {
   border-radius: 40px;
   box-shadow: 0 16px 48px rgb(20 30 60 / 20%);
