@@ -112,7 +112,7 @@ test.describe('after first launch', () => {
     await captureScreen('map-before-search', 'Tap and say');
     await phone.typeRequest(RAMEN_REQUEST);
     await captureScreen('map', 'open now');
-    await phone.pressButton(/^Pin 2/);
+    await phone.pressButton(/^Result 2/);
     await captureScreen('map-pin-selected', GO_LABEL);
     await phone.typeRequest('Icelandic food');
     await captureScreen('map-no-matches', 'No matches nearby');

@@ -4,12 +4,6 @@ export const RADIUS = { small: 10, notice: 14, tile: 18, card: 20, sheet: 28, ro
 
 export const MIN_TOUCH_SIZE = 44;
 
-/** Content follows the system text size up to 200%. */
-export const MAX_FONT_SCALE = 2;
-
-/** The limit for bars of a fixed height, and for text that is already large. */
-export const COMPACT_FONT_SCALE = 1.3;
-
 export function createCircleStyle(diameter: number) {
   return {
     width: diameter,

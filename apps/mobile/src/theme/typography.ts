@@ -17,3 +17,14 @@ export const TYPOGRAPHY = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+const MAX_FONT_SCALE = 2;
+const MAX_FONT_SIZE = 44;
+
+/** The limit for text in a bar or a column of a fixed size. */
+export const COMPACT_FONT_SCALE = 1.3;
+
+/** Text follows the system's size up to 200%. The largest variants stop earlier. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / TYPOGRAPHY[variant].fontSize);
+}

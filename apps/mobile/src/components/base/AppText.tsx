@@ -1,14 +1,11 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
-  COMPACT_FONT_SCALE,
-  MAX_FONT_SCALE,
+  getMaxFontScale,
   TYPOGRAPHY,
   useTheme,
   type ColorName,
   type TextVariant,
 } from '../../theme';
-
-const DISPLAY_VARIANTS: TextVariant[] = ['prompt', 'title'];
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -24,10 +21,9 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
-  const maxFontScale = DISPLAY_VARIANTS.includes(variant) ? COMPACT_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[TYPOGRAPHY[variant], { color: colors[color] }, isCentered && styles.centered, style]}
       {...textProps}
     />

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useId } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
@@ -13,9 +13,11 @@ interface IllustrationProps {
 }
 
 export const Illustration = memo(function IllustrationView({ source, size }: IllustrationProps) {
+  // Two copies of an illustration must not share the ids of their gradients.
+  const body = source.body.replace(/ id="|url\(#|href="#/g, `$&${useId()}`);
   return (
     <View aria-hidden>
-      <SvgXml xml={`<svg viewBox="0 0 128 128">${source.body}</svg>`} width={size} height={size} />
+      <SvgXml xml={`<svg viewBox="0 0 128 128">${body}</svg>`} width={size} height={size} />
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   StyleSheet,
@@ -30,6 +30,8 @@ interface ScrollScreenProps {
   /** Covers the screen, and hides the rest of it from screen readers. */
   modal?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
+  /** The content scrolls back to the top when this value changes. */
+  scrollResetKey?: unknown;
   children: ReactNode;
 }
 
@@ -40,6 +42,7 @@ export function ScrollScreen({
   footer,
   modal,
   contentStyle,
+  scrollResetKey,
   children,
 }: ScrollScreenProps) {
   const styles = useStyles();
@@ -48,6 +51,15 @@ export function ScrollScreen({
   const bottomInset = useBottomInset();
   const paddingTop = topBar ? topBarHeight : insets.top;
   const paddingBottom = SPACING.md + (footer ? 0 : bottomInset);
+
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
+
+  const scrollRef = useRef<ComponentRef<typeof Animated.ScrollView>>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
 
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
@@ -65,14 +77,27 @@ export function ScrollScreen({
           {topBar}
         </View>
         <Animated.ScrollView
+          ref={scrollRef}
           onScroll={handleScroll}
+          onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingTop, paddingBottom }, contentStyle]}
         >
           {children}
         </Animated.ScrollView>
-        {footer && <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>}
+        {footer && (
+          <View
+            style={[
+              styles.footer,
+              isOverflowing && styles.footerBorder,
+              { paddingBottom: bottomInset },
+            ]}
+          >
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
       {modal}
     </View>
@@ -92,4 +117,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
   footer: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  footerBorder: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.separator },
 }));

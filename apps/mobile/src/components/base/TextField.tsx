@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import {
   createStylesHook,
-  MAX_FONT_SCALE,
+  getMaxFontScale,
   RADIUS,
   SPACING,
   TYPOGRAPHY,
@@ -35,7 +35,7 @@ export function TextField({
       <TextInput
         aria-label={accessibilityLabel}
         keyboardAppearance={colorScheme}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={getMaxFontScale('button')}
         placeholderTextColor={colors.secondaryLabel}
         cursorColor={colors.accent}
         enablesReturnKeyAutomatically

@@ -1,7 +1,6 @@
 // The package's index would add every Font Awesome icon to the bundle.
 export { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
 export { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
-export { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
 export { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 export { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 export { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
@@ -9,7 +8,6 @@ export { faChevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp';
 export { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 export { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 export { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
-export { faCircleQuestion } from '@fortawesome/free-solid-svg-icons/faCircleQuestion';
 export { faCity } from '@fortawesome/free-solid-svg-icons/faCity';
 export { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 export { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
@@ -27,6 +25,7 @@ export { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyin
 export { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
 export { faMapLocationDot } from '@fortawesome/free-solid-svg-icons/faMapLocationDot';
 export { faMicrophone } from '@fortawesome/free-solid-svg-icons/faMicrophone';
+export { faPalette } from '@fortawesome/free-solid-svg-icons/faPalette';
 export { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 export { faRoad } from '@fortawesome/free-solid-svg-icons/faRoad';
 export { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
@@ -34,5 +33,6 @@ export { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 export { faTrainSubway } from '@fortawesome/free-solid-svg-icons/faTrainSubway';
 export { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 export { faUpRightAndDownLeftFromCenter } from '@fortawesome/free-solid-svg-icons/faUpRightAndDownLeftFromCenter';
+export { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
 export { faVolumeXmark } from '@fortawesome/free-solid-svg-icons/faVolumeXmark';
 export { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';

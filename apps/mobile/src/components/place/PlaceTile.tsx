@@ -5,7 +5,7 @@ import { Illustration } from '../base/Illustration';
 import { getTypeIllustration } from './foodIllustrations';
 
 export const TILE_SIZE = 72;
-const ILLUSTRATION_SIZE = 48;
+const ILLUSTRATION_RATIO = 2 / 3;
 
 /** Returns a background color that stays the same for `placeId`. */
 export function usePlaceTint(placeId: string): string | undefined {
@@ -14,19 +14,17 @@ export function usePlaceTint(placeId: string): string | undefined {
   return tileTints[checksum % tileTints.length];
 }
 
-export function PlaceTile({ place }: { place: Place }) {
+export function PlaceTile({ place, size = TILE_SIZE }: { place: Place; size?: number }) {
   const backgroundColor = usePlaceTint(place.placeId);
   return (
-    <View style={[styles.tile, { backgroundColor }]}>
-      <Illustration source={getTypeIllustration(place.types)} size={ILLUSTRATION_SIZE} />
+    <View style={[styles.tile, { width: size, height: size, backgroundColor }]}>
+      <Illustration source={getTypeIllustration(place.types)} size={size * ILLUSTRATION_RATIO} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.tile,

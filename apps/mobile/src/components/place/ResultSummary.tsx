@@ -1,6 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDisplayFormat } from '../../hooks/useDisplayFormat';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useStores } from '../../hooks/useStores';
 import { describePriceLevel, formatDistance, formatRating } from '../../search/formatting';
@@ -11,7 +12,7 @@ import {
   COMPACT_FONT_SCALE,
   createCircleStyle,
   createStylesHook,
-  MAX_FONT_SCALE,
+  getMaxFontScale,
   MIN_TOUCH_SIZE,
   SPACING,
 } from '../../theme';
@@ -22,10 +23,11 @@ import { Touchable } from '../base/Touchable';
 import { MatchReason } from './MatchReason';
 import { OpenStatusLine } from './OpenStatusLine';
 import { PlaceFacts } from './PlaceFacts';
-import { PlaceTile } from './PlaceTile';
+import { PlaceTile, TILE_SIZE } from './PlaceTile';
 
 const GO_ICON_AND_PADDING_WIDTH = 58;
 const GO_LABEL_WIDTH = 24;
+const SMALL_TILE_SIZE = 54;
 const RANK_BADGE_SIZE = 28;
 
 interface ResultSummaryProps {
@@ -40,10 +42,13 @@ export function ResultSummary({ result, isPrimary }: ResultSummaryProps) {
   const { openDirections } = useStores().session;
   const { openDetail } = useOpenScreen();
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = fontScale > COMPACT_FONT_SCALE;
+  const isNarrowScreen = useIsNarrowScreen();
   const format = useDisplayFormat();
   const { place } = result;
   const openStatus = getOpenStatus(place, useCurrentTime(), format);
-  const goWidth = GO_ICON_AND_PADDING_WIDTH + GO_LABEL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const goWidth =
+    GO_ICON_AND_PADDING_WIDTH + GO_LABEL_WIDTH * Math.min(fontScale, getMaxFontScale('button'));
 
   return (
     <View>
@@ -54,21 +59,24 @@ export function ResultSummary({ result, isPrimary }: ResultSummaryProps) {
         style={styles.body}
       >
         <View style={styles.overview}>
-          <PlaceTile place={place} />
+          <PlaceTile
+            place={place}
+            size={isNarrowScreen || hasLargeText ? SMALL_TILE_SIZE : TILE_SIZE}
+          />
           <View style={styles.rankBadge}>
             <AppText variant="footnoteStrong" color="inverseLabel" allowFontScaling={false}>
               {result.rank}
             </AppText>
           </View>
           <View style={styles.text}>
-            <AppText variant="name" numberOfLines={fontScale > COMPACT_FONT_SCALE ? 3 : 1}>
+            <AppText variant="name" numberOfLines={hasLargeText ? 3 : 2} style={styles.name}>
               {place.name}
             </AppText>
             <PlaceFacts result={result} />
             <OpenStatusLine status={openStatus} />
           </View>
         </View>
-        <View style={[styles.reason, { marginRight: goWidth + SPACING.xs }]}>
+        <View style={[styles.reason, { marginRight: goWidth + SPACING.sm }]}>
           <MatchReason result={result} />
         </View>
       </Touchable>
@@ -112,6 +120,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.label,
   },
   text: { flex: 1, gap: SPACING.xs, marginTop: -SPACING.xxs },
+  // The default would move a name in a right-to-left script away from its facts.
+  name: { textAlign: 'left' },
   reason: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   goButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.md },
 }));

@@ -44,7 +44,7 @@ export function LocationField({ autoFocus, onSelect }: LocationFieldProps) {
       <TextField
         accessibilityLabel="Location"
         icon={faLocationDot}
-        placeholder="City, neighborhood or street"
+        placeholder="City, area or street"
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus={autoFocus}

@@ -29,7 +29,7 @@ export function RequestField({ onSubmit, ...fieldProps }: RequestFieldProps) {
   return (
     <TextField
       accessibilityLabel="Your request"
-      placeholder="Ramen, tacos, coffee…"
+      placeholder="Ramen, tacos…"
       autoCapitalize="none"
       enterKeyHint="search"
       maxLength={MAX_TRANSCRIPT_LENGTH}

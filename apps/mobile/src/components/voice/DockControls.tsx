@@ -1,4 +1,5 @@
 import { StyleSheet, View, type TextProps } from 'react-native';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useDeviceState, useSessionState, useStores } from '../../hooks/useStores';
 import { selectVoiceAvailability } from '../../stores/deviceStore';
 import type { VoiceInputSession } from '../../stores/sessionTypes';
@@ -8,6 +9,7 @@ import { Icon } from '../base/Icon';
 import { IconButton } from '../base/IconButton';
 import { faKeyboard, faMagnifyingGlass, faVolumeXmark, faXmark } from '../base/icons';
 import { Touchable } from '../base/Touchable';
+import { useVoiceHint } from './useVoiceHint';
 import { getWaveformMode, WaveformButton } from './WaveformButton';
 
 const WAVEFORM_DIAMETER = 60;
@@ -15,13 +17,12 @@ const WAVEFORM_DIAMETER = 60;
 export const VOICE_INPUT_CAPTIONS = { listening: 'Listening…', transcribing: 'One moment…' };
 
 interface DockControlsProps {
-  hint: string;
   voiceInput: VoiceInputSession | null;
   onKeyboardPress: () => void;
 }
 
 /** The content of the dock while the user is not typing. */
-export function DockControls({ hint, voiceInput, onKeyboardPress }: DockControlsProps) {
+export function DockControls({ voiceInput, onKeyboardPress }: DockControlsProps) {
   const isOnline = useDeviceState(state => state.isOnline);
   const isVoiceAvailable = useDeviceState(selectVoiceAvailability) === 'available';
 
@@ -40,7 +41,7 @@ export function DockControls({ hint, voiceInput, onKeyboardPress }: DockControls
   }
   return (
     <>
-      <DockStatus hint={hint} voiceInput={voiceInput} onKeyboardPress={onKeyboardPress} />
+      <DockStatus voiceInput={voiceInput} onKeyboardPress={onKeyboardPress} />
       <WaveformButton
         diameter={WAVEFORM_DIAMETER}
         mode={getWaveformMode(voiceInput !== null, isOnline)}
@@ -49,8 +50,9 @@ export function DockControls({ hint, voiceInput, onKeyboardPress }: DockControls
   );
 }
 
-function DockStatus({ hint, voiceInput, onKeyboardPress }: DockControlsProps) {
+function DockStatus({ voiceInput, onKeyboardPress }: DockControlsProps) {
   const { cancelListening, stopSpeaking } = useStores().session;
+  const hint = useVoiceHint();
   const isSpeaking = useSessionState(state => state.isSpeaking);
   const isOnline = useDeviceState(state => state.isOnline);
 
@@ -120,13 +122,14 @@ function DockText({
   text,
   ellipsizeMode,
 }: DockTextProps) {
+  const variant = useIsNarrowScreen() ? 'footnoteStrong' : 'calloutStrong';
   const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   return (
     <View style={styles.text}>
       <AppText variant="caption" color={captionColor} {...lineProps}>
         {caption}
       </AppText>
-      <AppText variant="calloutStrong" ellipsizeMode={ellipsizeMode} {...lineProps}>
+      <AppText variant={variant} ellipsizeMode={ellipsizeMode} {...lineProps}>
         {text}
       </AppText>
     </View>

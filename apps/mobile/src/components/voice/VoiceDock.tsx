@@ -17,13 +17,8 @@ export function useDockInset(): number {
   return useBottomInset() + DOCK_HEIGHT + SPACING.md;
 }
 
-interface VoiceDockProps {
-  /** Completes the sentence "Tap and say". */
-  hint: string;
-}
-
 /** The floating bar that takes a spoken or typed request. Render it above a whole screen. */
-export function VoiceDock({ hint }: VoiceDockProps) {
+export function VoiceDock() {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const voiceInput = useVoiceInput();
@@ -56,7 +51,6 @@ export function VoiceDock({ hint }: VoiceDockProps) {
           </>
         ) : (
           <DockControls
-            hint={hint}
             voiceInput={voiceInput}
             onKeyboardPress={() => setIsKeyboardSelected(true)}
           />

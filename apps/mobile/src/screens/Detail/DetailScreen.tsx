@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/base/AppText';
 import { BackButton } from '../../components/base/BackButton';
 import { Badge } from '../../components/base/Badge';
@@ -69,19 +69,24 @@ export function DetailScreen({ route }: NativeStackScreenProps<RootStackParamLis
             {place.name}
           </AppText>
           <MatchReason result={result} />
-          <View style={styles.tags}>
-            {getPlaceTags(place).map(tag => (
-              <Badge key={tag} label={tag} />
-            ))}
-          </View>
         </View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.tagScroller}
+          contentContainerStyle={styles.tags}
+        >
+          {getPlaceTags(place).map(tag => (
+            <Badge key={tag} label={tag} />
+          ))}
+        </ScrollView>
         <PlaceStats result={result} />
         <PlaceInfo place={place} />
         <AppText variant="caption" color="secondaryLabel" isCentered>
           {place.attribution}
         </AppText>
       </ScrollScreen>
-      {isInConversation && <VoiceDock hint={`“Open number ${result.rank}”`} />}
+      {isInConversation && <VoiceDock />}
     </>
   );
 }
@@ -89,5 +94,6 @@ export function DetailScreen({ route }: NativeStackScreenProps<RootStackParamLis
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
   summary: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs + 2, marginTop: SPACING.xs + 2 },
+  tagScroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  tags: { gap: SPACING.xs + 2, paddingHorizontal: SPACING.xl },
 });

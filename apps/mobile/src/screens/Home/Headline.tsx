@@ -6,7 +6,7 @@ import { Touchable } from '../../components/base/Touchable';
 import { VOICE_INPUT_CAPTIONS } from '../../components/voice/DockControls';
 import { useSettings } from '../../hooks/useStores';
 import type { VoiceInputSession } from '../../stores/sessionTypes';
-import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '../../theme';
+import { getMaxFontScale, MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '../../theme';
 
 const TRANSCRIPT_LINE_COUNT = 2;
 
@@ -44,7 +44,7 @@ export function Prompt({ text, onOriginPress }: PromptProps) {
 
 /** Shows the end of the transcript in the space of the prompt. The last word may still change. */
 export function LiveTranscript({ voiceInput }: { voiceInput: VoiceInputSession }) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('prompt'));
   const height = TRANSCRIPT_LINE_COUNT * TYPOGRAPHY.prompt.lineHeight * fontScale;
   const { partialTranscript, status } = voiceInput;
   const lastWordIndex = partialTranscript.lastIndexOf(' ') + 1;

@@ -4,11 +4,11 @@ import { BackButton } from '../../components/base/BackButton';
 import { FrostedBackground } from '../../components/base/FrostedBackground';
 import { Notice } from '../../components/base/Notice';
 import { OfflineBanner } from '../../components/search/OfflineBanner';
-import { getSessionRequest, RequestTitle } from '../../components/search/RequestTitle';
+import { RequestTitle } from '../../components/search/RequestTitle';
 import { SearchNotes } from '../../components/search/SearchNotes';
 import { SearchTopBar } from '../../components/search/SearchTopBar';
 import type { DisplayedSession } from '../../hooks/useDisplayedSession';
-import { isPendingSession } from '../../stores/sessionTypes';
+import { getSessionRequest, isPendingSession } from '../../stores/sessionTypes';
 import { RADIUS, SPACING, useTheme } from '../../theme';
 
 interface MapHeaderProps {
@@ -54,12 +54,7 @@ function RequestSummary({ session }: { session: DisplayedSession }) {
     request && (
       <View style={styles.summary}>
         <FrostedBackground borderRadius={RADIUS.tile} />
-        <RequestTitle
-          request={request}
-          titleVariant="bodyStrong"
-          filterVariant="body"
-          numberOfLines={2}
-        />
+        <RequestTitle request={request} titleVariant="bodyStrong" filterVariant="body" />
         <SearchNotes session={session} />
       </View>
     )
@@ -67,7 +62,7 @@ function RequestSummary({ session }: { session: DisplayedSession }) {
 }
 
 const styles = StyleSheet.create({
-  header: { pointerEvents: 'box-none' },
+  header: { pointerEvents: 'box-none', paddingBottom: SPACING.sm },
   messages: { pointerEvents: 'box-none', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   summary: {
     alignSelf: 'center',

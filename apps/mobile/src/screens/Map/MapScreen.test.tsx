@@ -60,6 +60,15 @@ test.each([
 });
 
 describe('the sheet of a pin', () => {
+  test('also opens from the number of its result', async () => {
+    const { services } = await renderMap();
+    await sayPhrase(services, 'ramen');
+
+    await pressControl(/^Result 2/);
+
+    expect(queryGoButton()).toHaveAccessibleName('Go to Kumo Noodle Bar');
+  });
+
   test('opens Detail', async () => {
     await renderMapWithSheet();
 

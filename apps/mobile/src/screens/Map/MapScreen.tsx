@@ -1,7 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { IconButton } from '../../components/base/IconButton';
-import { faLocationCrosshairs } from '../../components/base/icons';
 import { Sheet } from '../../components/base/Sheet';
 import { createMarkers } from '../../components/map/markers';
 import { ResultSummary } from '../../components/place/ResultSummary';
@@ -13,7 +11,8 @@ import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import type { RankedResult } from '../../search/types';
 import type { MapViewHandle } from '../../services/mapTypes';
-import { createStylesHook, RADIUS, SPACING, useTheme } from '../../theme';
+import { createStylesHook, MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from '../../theme';
+import { MapControls } from './MapControls';
 import { MapHeader } from './MapHeader';
 import { MapUnavailable } from './MapUnavailable';
 import { useTileStatus } from './useTileStatus';
@@ -31,13 +30,16 @@ export function MapScreen() {
   const [pressedResult, setPressedResult] = useState<RankedResult | null>(null);
   const results = session.status === 'results' ? session.results : [];
   const selectedResult = results.find(result => result === pressedResult) ?? null;
+  const selection = { results, selectedResult, onResultPress: setPressedResult };
   const closeSheet = () => setPressedResult(null);
 
+  const hasStatus = session.status === 'empty' || session.status === 'error';
   const dockInset = useDockInset();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [statusHeight, setStatusHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(dockInset);
   const footerHeight = selectedResult ? sheetHeight : dockInset;
+  const bottomInset = footerHeight + (hasStatus ? statusHeight : MIN_TOUCH_SIZE);
 
   useEffect(() => {
     refreshPosition();
@@ -48,13 +50,8 @@ export function MapScreen() {
       {MapView && (
         <MapView
           ref={mapRef}
-          markers={createMarkers({
-            origin,
-            results,
-            selectedResult,
-            onResultPress: setPressedResult,
-          })}
-          insets={{ top: headerHeight, right: 0, bottom: footerHeight + statusHeight, left: 0 }}
+          markers={createMarkers({ origin, ...selection })}
+          insets={{ top: headerHeight, right: 0, bottom: bottomInset, left: 0 }}
           colorScheme={colorScheme}
           isInteractive
           onBackgroundPress={closeSheet}
@@ -73,14 +70,8 @@ export function MapScreen() {
         />
         <View style={styles.mapArea}>
           {!MapView && <MapUnavailable hasResults={results.length > 0} />}
-          {MapView && origin && (
-            <IconButton
-              accessibilityLabel="Recenter map"
-              icon={faLocationCrosshairs}
-              color="accent"
-              onPress={() => mapRef.current?.fitMarkers()}
-              style={styles.recenterButton}
-            />
+          {MapView && origin && !hasStatus && (
+            <MapControls {...selection} onRecenterPress={() => mapRef.current?.fitMarkers()} />
           )}
         </View>
         <ScrollView
@@ -89,9 +80,7 @@ export function MapScreen() {
           onLayout={event => setStatusHeight(event.nativeEvent.layout.height)}
           style={styles.status}
         >
-          {(session.status === 'empty' || session.status === 'error') && (
-            <SearchStatus outcome={session} layout="compact" />
-          )}
+          {hasStatus && <SearchStatus outcome={session} layout="compact" />}
         </ScrollView>
       </KeyboardAvoidingView>
       {selectedResult && (
@@ -101,7 +90,7 @@ export function MapScreen() {
           </View>
         </Sheet>
       )}
-      <VoiceDock hint="“Coffee with a drive-thru”" />
+      <VoiceDock />
     </View>
   );
 }
@@ -109,8 +98,8 @@ export function MapScreen() {
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   overlay: { pointerEvents: 'box-none', flex: 1 },
-  mapArea: { pointerEvents: 'box-none', flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
-  recenterButton: { alignSelf: 'flex-end', margin: SPACING.lg },
+  mapArea: { pointerEvents: 'box-none', flex: 1, justifyContent: 'flex-end' },
+
   status: {
     flexGrow: 0,
     marginHorizontal: SPACING.lg,

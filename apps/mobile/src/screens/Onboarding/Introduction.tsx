@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/base/AppText';
 import { FoodDisc } from '../../components/place/FoodDisc';
@@ -10,11 +10,12 @@ const FOODS = ['tacos', 'coffee', 'pizza', 'ramen'];
 const ORBIT_SIZE = 256;
 const FOOD_SIZE = 56;
 
-/** On a shorter screen the orbit would push the permissions out of view. */
+/** On a shorter screen, or with larger text, the orbit would push the permissions out of view. */
 const MIN_SCREEN_HEIGHT_FOR_ORBIT = 740;
 
 export function Introduction() {
-  const hasOrbit = useSafeAreaFrame().height >= MIN_SCREEN_HEIGHT_FOR_ORBIT;
+  const { fontScale } = useWindowDimensions();
+  const hasOrbit = useSafeAreaFrame().height / fontScale >= MIN_SCREEN_HEIGHT_FOR_ORBIT;
   return (
     <View style={styles.introduction}>
       {hasOrbit ? (

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/base/AppText';
-import { getSessionRequest, RequestTitle } from '../../components/search/RequestTitle';
+import { RequestTitle } from '../../components/search/RequestTitle';
 import { SearchNotes } from '../../components/search/SearchNotes';
 import type { DisplayedSession } from '../../hooks/useDisplayedSession';
-import { isPendingSession } from '../../stores/sessionTypes';
+import { getSessionRequest, isPendingSession } from '../../stores/sessionTypes';
 import { SPACING } from '../../theme';
 
 export function ResultsHeader({ session }: { session: DisplayedSession }) {
@@ -21,12 +21,7 @@ export function ResultsHeader({ session }: { session: DisplayedSession }) {
   return (
     request && (
       <View style={styles.header}>
-        <RequestTitle
-          request={request}
-          titleVariant="title"
-          filterVariant="button"
-          numberOfLines={4}
-        />
+        <RequestTitle request={request} titleVariant="title" filterVariant="button" />
         <Transcript text={request.transcript} />
         <SearchNotes session={session} />
       </View>

@@ -43,6 +43,26 @@ test('the header says when the radius was doubled', async () => {
   expect(screen.getByText(/within 1 km.*2 km/)).toBeOnTheScreen();
 });
 
+test('"Something else" shows the next places', async () => {
+  const places = [100, 200, 300, 400].map(distanceM =>
+    buildPlace({ name: `Ramen ${distanceM}`, types: ['ramen'], distanceM }),
+  );
+  await renderApp({ places });
+  await pressControl('Search for ramen');
+
+  await pressControl('Something else');
+
+  expect(getFirstCard()).toHaveTextContent(/Ramen 400/);
+});
+
+test('fewer than three results offer a wider search', async () => {
+  await renderApp({ places: [buildPlace({ types: ['ramen'] })] });
+
+  await pressControl('Search for ramen');
+
+  expect(screen.getByRole('button', { name: 'Widen search' })).toBeOnTheScreen();
+});
+
 test('Retry runs a failed search again', async () => {
   const { api } = await renderApp();
   api.searchPlaces.mockRejectedValueOnce(new ApiError('refused', 'GET /places returned 503'));

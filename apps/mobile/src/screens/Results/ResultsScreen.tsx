@@ -1,19 +1,15 @@
 import microphone from '@iconify-icons/noto/studio-microphone';
-import Animated, { FadeInDown } from 'react-native-reanimated';
 import { BackButton } from '../../components/base/BackButton';
-import { Card } from '../../components/base/Card';
 import { ScrollScreen } from '../../components/base/ScrollScreen';
 import { StatusMessage } from '../../components/base/StatusMessage';
-import { ResultSummary } from '../../components/place/ResultSummary';
 import { OfflineBanner } from '../../components/search/OfflineBanner';
 import { SearchStatus } from '../../components/search/SearchStatus';
 import { SearchTopBar } from '../../components/search/SearchTopBar';
 import { useDockInset, VoiceDock } from '../../components/voice/VoiceDock';
 import { useDisplayedSession, type DisplayedSession } from '../../hooks/useDisplayedSession';
+import { ResultList } from './ResultList';
 import { ResultsHeader } from './ResultsHeader';
 import { SkeletonCards } from './SkeletonCards';
-
-const CARD_STAGGER_MS = 60;
 
 export function ResultsScreen() {
   const session = useDisplayedSession();
@@ -29,12 +25,13 @@ export function ResultsScreen() {
           />
         }
         contentStyle={{ paddingBottom }}
+        scrollResetKey={session}
       >
         <OfflineBanner />
         <ResultsHeader session={session} />
         <ResultsBody session={session} />
       </ScrollScreen>
-      <VoiceDock hint={session.status === 'results' ? '“Open number one”' : 'a new craving'} />
+      <VoiceDock />
     </>
   );
 }
@@ -45,16 +42,7 @@ function ResultsBody({ session }: { session: DisplayedSession }) {
     case 'searching':
       return <SkeletonCards />;
     case 'results':
-      return session.results.map((result, index) => (
-        <Animated.View
-          key={result.place.placeId}
-          entering={FadeInDown.delay(index * CARD_STAGGER_MS)}
-        >
-          <Card>
-            <ResultSummary result={result} isPrimary={index === 0} />
-          </Card>
-        </Animated.View>
-      ));
+      return <ResultList outcome={session} />;
     case 'empty':
     case 'error':
       return <SearchStatus outcome={session} layout="page" />;

@@ -14,7 +14,7 @@ import { createStylesHook, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme';
 /** The delays make the shimmer travel down the three cards. */
 const SHIMMER_DELAYS_MS = [0, 180, 360];
 const SHIMMER_DURATION_MS = 650;
-const SHIMMER_MIN_OPACITY = 0.4;
+const SHIMMER_MIN_OPACITY = 0.5;
 
 export function SkeletonCards() {
   return SHIMMER_DELAYS_MS.map(delayMs => <SkeletonCard key={delayMs} delayMs={delayMs} />);

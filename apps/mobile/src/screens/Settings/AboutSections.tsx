@@ -1,20 +1,15 @@
 import { AppText } from '../../components/base/AppText';
 import {
-  faBookOpen,
   faLock,
   faMagnifyingGlass,
   faMap,
   faMicrophone,
+  faPalette,
+  faUtensils,
 } from '../../components/base/icons';
 import { ListRow } from '../../components/base/ListRow';
 import { useServices } from '../../hooks/useServices';
 import { Section, SettingRow } from './Section';
-
-const CREDITS = [
-  'Restaurant data: credited on each place',
-  'Illustrations: Noto Emoji by Google, Apache 2.0',
-  'Icons: Font Awesome Free, CC BY 4.0',
-].join('\n');
 
 export function PrivacySection() {
   return (
@@ -47,7 +42,12 @@ export function AboutSection() {
   const { appVersion } = useServices();
   return (
     <Section title="About">
-      <ListRow icon={faBookOpen} title="Credits" subtitle={CREDITS} />
+      <ListRow icon={faUtensils} title="Restaurant data" subtitle="Each place names its source." />
+      <ListRow
+        icon={faPalette}
+        title="Pictures and icons"
+        subtitle="Noto Emoji by Google (Apache 2.0) and Font Awesome Free (CC BY 4.0)"
+      />
       <SettingRow label="Version">
         <AppText variant="callout" color="secondaryLabel">
           {appVersion}
