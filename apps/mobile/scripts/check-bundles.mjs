@@ -27,6 +27,8 @@ function buildBundle(platform) {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    // Metro's cache ignores changes to babel.config.js.
+    '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
     `--assets-dest=${outputDirectory}`,
