@@ -17,11 +17,7 @@ var usLocalityPattern = regexp.MustCompile(`^(.+), ([^,]+), ([A-Z]{2})(?:,? (\d{
 func completeAddress(address Address) Address {
 	address.State, address.Country = normalizeRegionCode(address.State), normalizeRegionCode(address.Country)
 	if address.StreetLine == "" && address.Street != "" {
-		parts := []string{address.HouseNumber, address.Street}
-		if slices.Contains(streetFirstCountries, address.Country) {
-			slices.Reverse(parts)
-		}
-		address.StreetLine = strings.TrimSpace(strings.Join(parts, " "))
+		address.StreetLine = address.formatStreetLine()
 	}
 	if address.Street == "" && address.StreetLine != "" {
 		address = extractLocality(address)
@@ -29,6 +25,23 @@ func completeAddress(address Address) Address {
 		address.HouseNumber, address.Street = splitHouseNumber(firstPart)
 	}
 	return address
+}
+
+// WithCountry sets Country, and reorders a StreetLine that was derived without knowing it.
+func (a Address) WithCountry(countryCode string) Address {
+	isDerived := a.StreetLine == a.formatStreetLine()
+	a.Country = countryCode
+	if isDerived {
+		a.StreetLine = a.formatStreetLine()
+	}
+	return a
+}
+
+func (a Address) formatStreetLine() string {
+	if slices.Contains(streetFirstCountries, a.Country) {
+		return cleanText(a.Street + " " + a.HouseNumber)
+	}
+	return cleanText(a.HouseNumber + " " + a.Street)
 }
 
 // normalizeRegionCode converts "ny" to "NY", and leaves a full name unchanged.

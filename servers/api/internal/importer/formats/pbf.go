@@ -3,6 +3,8 @@ package formats
 import (
 	"bytes"
 	"context"
+	"encoding/binary"
+	"io"
 	"runtime"
 	"slices"
 
@@ -13,12 +15,32 @@ import (
 // maximumDecoderCount bounds memory, because each decoder holds decompressed blocks.
 const maximumDecoderCount = 4
 
-// isPBF recognizes the first block: its 4-byte length, then a header that names the block's type.
+// pbfSignature is the start of the first block's header: its type, then the key of its data size.
+const pbfSignature = "\x0a\x09OSMHeader\x18"
+
 func isPBF(prefix []byte) bool {
-	return bytes.HasPrefix(prefix, []byte{0, 0}) && bytes.Contains(prefix, []byte("OSMHeader"))
+	return bytes.Contains(prefix, []byte(pbfSignature))
 }
 
-func readPBF(ctx context.Context, file *inputFile, output *emitter) error {
+// checkDenseNodes refuses the plain node encoding, on which osmpbf panics in one of its goroutines.
+// The scanner gets the first block only, because it starts to decode the next ones at once.
+func checkDenseNodes(prefix []byte) error {
+	_, remainder, _ := bytes.Cut(prefix, []byte(pbfSignature))
+	dataSize, sizeLength := binary.Uvarint(remainder)
+	blockSize := int64(len(prefix)-len(remainder)+sizeLength) + int64(dataSize)
+	scanner := osmpbf.New(context.Background(), io.LimitReader(bytes.NewReader(prefix), blockSize), 1)
+	defer scanner.Close()
+	header, err := scanner.Header()
+	if err == nil && (header == nil || !slices.Contains(header.RequiredFeatures, "DenseNodes")) {
+		return newInvalidFileError(`the PBF file does not use dense nodes; convert it with "osmium cat"`)
+	}
+	return classifyReadError(err)
+}
+
+func readPBF(ctx context.Context, file *inputFile, prefix []byte, output *emitter) error {
+	if err := checkDenseNodes(prefix); err != nil {
+		return err
+	}
 	file.passCount = elementPassCount
 	return readElements(func(filter elementFilter, visit func(element) error) error {
 		return scanPBF(ctx, file, filter, visit)

@@ -32,7 +32,7 @@ func ReadFile(ctx context.Context, path string, options Options, sink Sink) (Fil
 	case len(text) == 0:
 		err = newInvalidFileError("the file is empty")
 	case isPBF(prefix):
-		err = readPBF(ctx, file, output)
+		err = readPBF(ctx, file, prefix, output)
 	case bytes.HasPrefix(prefix, []byte("PK\x03\x04")):
 		err = newInvalidFileError("the file is a workbook or a ZIP archive; save it as CSV UTF-8, or unpack it")
 	case bytes.Count(prefix, []byte{0}) > len(prefix)/4:
@@ -56,13 +56,12 @@ func ReadFile(ctx context.Context, path string, options Options, sink Sink) (Fil
 }
 
 func readPrefix(ctx context.Context, file *inputFile) ([]byte, error) {
-	const prefixLength = 1024
 	stream, err := file.openStream(ctx)
 	if err != nil {
 		return nil, err
 	}
 	defer stream.Close()
-	prefix, err := io.ReadAll(io.LimitReader(stream, prefixLength))
+	prefix, err := io.ReadAll(io.LimitReader(stream, readBufferSize))
 	file.readByteCount.Store(0)
 	return prefix, classifyReadError(err)
 }

@@ -69,6 +69,7 @@ func TestReadFileNamesTheCauseOfARefusal(t *testing.T) {
 		{"UTF-16 without a byte-order mark", "n\x00a\x00m\x00e\x00", "not UTF-8"},
 		{"Overpass error page", "<?xml version=\"1.0\"?>\n<html></html>", "XML or HTML"},
 		{"workbook", "PK\x03\x04\x14\x00", "workbook"},
+		{"PBF without dense nodes", encodeBlock("OSMHeader", message{}.addBytes(4, []byte("OsmSchema-V0.6"))), "dense nodes"},
 		{"other JSON object", `{"restaurants": []}`, `neither "elements"`},
 		{"JSON array", `[{"name": "Luca", "lat": 1, "lng": 2}]`, "JSON array"},
 		{"JSON syntax error", `{"elements": [{"id": 1,}]}`, "malformed"},

@@ -35,6 +35,16 @@ func TestParseTypesLimitsTheLength(t *testing.T) {
 	assert.Equal(t, []string{strings.Repeat("x", 100)}, parseTypes(strings.Repeat("x", 150)))
 }
 
+func TestWithCountryReordersADerivedStreetLine(t *testing.T) {
+	address := completeAddress(Address{HouseNumber: "12", Street: "Eichenweg"})
+	assert.Equal(t, "Eichenweg 12", address.WithCountry("DE").StreetLine)
+}
+
+func TestWithCountryKeepsAStreetLineWithOtherParts(t *testing.T) {
+	address := completeAddress(Address{StreetLine: "12 Eichenweg, Hof 2"})
+	assert.Equal(t, "12 Eichenweg, Hof 2", address.WithCountry("DE").StreetLine)
+}
+
 func TestNormalizeWebsite(t *testing.T) {
 	for value, expected := range map[string]string{
 		"http://example.com/menu?day=1":           "http://example.com/menu?day=1",
