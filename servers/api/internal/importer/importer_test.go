@@ -49,6 +49,16 @@ func TestStatedTimeZoneOverridesCoordinates(t *testing.T) {
 	assert.Equal(t, new("America/Chicago"), searchOnlyPlace(t, importer).TimeZone)
 }
 
+func TestAddressFollowsTheOrderOfTheInferredCountry(t *testing.T) {
+	importer := createImporter(t)
+
+	importContent(t, importer, "name,lat,lng,house_number,street\nLinde,52.5,13.4,8,Lindenweg\n", Options{})
+
+	var address string
+	require.NoError(t, importer.db.Raw("SELECT address FROM places").Scan(&address).Error)
+	assert.Equal(t, "Lindenweg 8", address)
+}
+
 func TestRecordInAZoneUnknownToPostgreSQLIsSkipped(t *testing.T) {
 	summary := newSummary("restaurants")
 	writer, err := newSourceWriter(bulk.Transaction{DB: createImporter(t).db}, Dataset{}, &summary)

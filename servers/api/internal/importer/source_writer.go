@@ -78,7 +78,7 @@ func (w *sourceWriter) AddRecord(record formats.Record) error {
 		w.skipRecord(record, causeUnsupportedTimeZone, record.TimeZone)
 		return nil
 	}
-	record.Address.Country = geocoding.ResolveCountry(record.Address.Country, record.TimeZone)
+	record.Address = record.Address.WithCountry(geocoding.ResolveCountry(record.Address.Country, record.TimeZone))
 	w.summary.RecordCount++
 	return w.addRows(sourceContent{ID: id, Restaurant: &record}, listNearbyTileIDs(position)...)
 }
