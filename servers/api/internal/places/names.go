@@ -43,23 +43,32 @@ func buildNameAttempt(text string, subject interpreter.Subject) attempt {
 	if len(subject.UnknownWords) == 0 {
 		return attempt{condition: matchWholeNames(text)}
 	}
-	nameKey := taxonomy.BuildNameKey(subject.NameText)
-	sameNameTerms := []string{buildWholeNameTerm(text), wholeNameMarker + nameKey, shortNameMarker + nameKey}
-	// Records name the branches of one chain both "Wren Bakery" and "Wren".
-	trimmedNameTerm := buildWholeNameTerm(trimTrailingCategories(subject))
-	hasCategories := matchAll(matchRequirements(subject.Requirements)...)
+	sameNameTerms := append(listSameNameTerms(subject.NameText), buildWholeNameTerm(text))
+	firstWordTerm := firstWordMarker + taxonomy.BuildNameKey(subject.NameText)
+	hasCategories := matchAll(matchRequirements(listPrimaryRequirements(subject.Requirements))...)
 	return attempt{
 		condition: matchAny(
-			matchAnyNameTerm(append([]string{trimmedNameTerm, firstWordMarker + nameKey}, sameNameTerms...)...),
+			matchAnyNameTerm(append([]string{firstWordTerm}, sameNameTerms...)...),
 			matchAll(matchAllSearchTerms(subject.UnknownWords), hasCategories),
 		),
 		preferredConditions: []clause.Expr{
 			matchAnyNameTerm(sameNameTerms...),
-			matchAll(matchAnyNameTerm(trimmedNameTerm), hasCategories),
+			// Records name the branches of one chain both "Wren Bakery" and "Wren".
+			matchWholeNames(trimTrailingCategories(subject)),
 			// The text may be a cuisine that the data has and the taxonomy lacks.
-			gorm.Expr("? = ANY (types)", strings.ReplaceAll(taxonomy.NormalizeText(subject.NameText), " ", "_")),
+			gorm.Expr("? = ANY (types)", taxonomy.FormatTypeID(subject.NameText)),
 		},
 	}
+}
+
+// listSameNameTerms returns the terms of the places that nameText names in whole or in short. It
+// may list alternatives: "Wren or Red Fox".
+func listSameNameTerms(nameText string) []string {
+	var terms []string
+	for name := range strings.SplitSeq(taxonomy.NormalizeText(nameText), " or ") {
+		terms = append(terms, buildWholeNameTerm(name), shortNameMarker+taxonomy.BuildNameKey(name))
+	}
+	return terms
 }
 
 // trimTrailingCategories returns the name text up to its last unknown word.

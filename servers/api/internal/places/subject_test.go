@@ -131,7 +131,10 @@ func TestChainNames(t *testing.T) {
 		{"long form finds both forms", "dippin donuts", []string{"Dippin'", "Dippin' Donuts"}},
 		{"short form finds both forms", "dippin", []string{"Dippin'", "Dippin' Donuts"}},
 		{"branch with a suffix", "copper kettle", []string{"Copper Kettle", "Copper Kettle Midtown"}},
-		{"long form finds a short form that lacks the category", "marlowe bagels", []string{"Marlowe"}},
+		{"short form without the category when no place has it", "marlowe ramen", []string{"Marlowe"}},
+		{"category before a short form without it", "marlowe diner", []string{"Copper Kettle", "Copper Kettle Midtown"}},
+		{"modifier of an absent category is no name", "copper ramen", nil},
+		{"alternatives", "halo or marlowe", []string{"Halo", "Marlowe"}},
 		{"long form hides a short form that lacks the category", "enzo's pizza", []string{"Enzo's Pizza"}},
 	})
 }
@@ -139,7 +142,7 @@ func TestChainNames(t *testing.T) {
 func TestMisspelledNames(t *testing.T) {
 	runTextCases(t, []places.Place{
 		newPlace("Kalamaki's", "greek"),
-		newPlace("Bellweather Oyster House", "seafood"),
+		newPlace("Fairweather Oyster House", "seafood"),
 		newPlace("Marlowe", "restaurant"),
 		newPlace("Marlow", "restaurant"),
 		newPlace("Casa Veracruz", "mexican"),
@@ -151,9 +154,9 @@ func TestMisspelledNames(t *testing.T) {
 		{"extra letter", "khalamakis", []string{"Kalamaki's"}},
 		{"swapped letters", "klaamakis", []string{"Kalamaki's"}},
 		{"letters that sound alike", "callamackees", []string{"Kalamaki's"}},
-		{"first word of a longer name", "belwether", []string{"Bellweather Oyster House"}},
+		{"first word of a longer name", "fairwether", []string{"Fairweather Oyster House"}},
 		{"followed by a category", "kalamoki's deli", []string{"Kalamaki's"}},
-		{"two edits in a long name", "bellwethur", []string{"Bellweather Oyster House"}},
+		{"two edits in a long name", "fairwethur", []string{"Fairweather Oyster House"}},
 		{"only the closest spelling", "casa verakrus", []string{"Casa Veracruz"}},
 		{"an exact name hides similar names", "marlowe", []string{"Marlowe"}},
 		{"no two edits in a name of medium length", "kalumoki", nil},

@@ -1,7 +1,6 @@
 package places
 
 import (
-	"maps"
 	"slices"
 	"strings"
 	"unicode/utf8"
@@ -16,6 +15,7 @@ const (
 	// A shorter name is one edit away from too many unrelated words.
 	minLengthForOneEdit  = 6
 	minLengthForTwoEdits = 10
+	tooManyEdits         = 3
 	// typoKeyLength is the number of leading letters that the typo terms are built from.
 	typoKeyLength = 5
 )
@@ -27,8 +27,10 @@ var soundAlikeReplacer = strings.NewReplacer(
 // findSimilarNames returns the names in the search area with the fewest edits from the search text.
 // It ignores the request's filters, so that a closed restaurant is not replaced by a similar name.
 func findSimilarNames(db *gorm.DB, request request) ([]string, error) {
-	textKeys := []string{taxonomy.BuildNameKey(request.subject.NameText), taxonomy.BuildNameKey(trimTrailingCategories(request.subject))}
-	isCandidate := matchAll(matchAnyNameTerm(buildTypoTerms(textKeys[0])...), matchCircle(request.origin, request.radiusM))
+	textKey := taxonomy.BuildNameKey(request.subject.NameText)
+	trimmedKey := taxonomy.BuildNameKey(trimTrailingCategories(request.subject))
+	typoTerms := slices.Concat(buildTypoTerms(textKey), buildTypoTerms(trimmedKey))
+	isCandidate := matchAll(matchAnyNameTerm(typoTerms...), matchCircle(request.origin, request.radiusM))
 	candidates, err := scanRows(db.Raw("SELECT DISTINCT name FROM places WHERE ?", isCandidate), func(name *string) []any {
 		return []any{name}
 	})
@@ -36,34 +38,37 @@ func findSimilarNames(db *gorm.DB, request request) ([]string, error) {
 		return nil, err
 	}
 
-	namesByEditCount := map[int][]string{}
+	var similarNames []string
+	lowestEditCount := tooManyEdits - 1
 	for _, name := range candidates {
-		if editCounts := listEditCounts(textKeys, name); len(editCounts) > 0 {
-			editCount := slices.Min(editCounts)
-			namesByEditCount[editCount] = append(namesByEditCount[editCount], name)
+		editCount := min(countPrefixEdits(textKey, name), countEdits(trimmedKey, taxonomy.BuildNameKey(name)))
+		if editCount < lowestEditCount {
+			similarNames, lowestEditCount = nil, editCount
+		}
+		if editCount == lowestEditCount {
+			similarNames = append(similarNames, name)
 		}
 	}
-	if len(namesByEditCount) == 0 {
-		return nil, nil
-	}
-	return namesByEditCount[slices.Min(slices.Collect(maps.Keys(namesByEditCount)))], nil
+	return similarNames, nil
 }
 
-// listEditCounts compares each of textKeys with each run of leading words of name, and returns the
-// edit counts that are low enough for a typo.
-func listEditCounts(textKeys []string, name string) []int {
-	var editCounts []int
-	nameKey := ""
+// countPrefixEdits returns the lowest countEdits between textKey and any leading words of name.
+func countPrefixEdits(textKey, name string) int {
+	editCount, prefixKey := tooManyEdits, ""
 	for _, word := range taxonomy.SplitNameWords(name) {
-		nameKey += word
-		for _, textKey := range textKeys {
-			editCount := edlib.OSADamerauLevenshteinDistance(foldSpelling(textKey), foldSpelling(nameKey))
-			if editCount <= getMaxEditCount(textKey, nameKey) {
-				editCounts = append(editCounts, editCount)
-			}
-		}
+		prefixKey += word
+		editCount = min(editCount, countEdits(textKey, prefixKey))
 	}
-	return editCounts
+	return editCount
+}
+
+// countEdits returns tooManyEdits when the keys differ by more than a typo.
+func countEdits(textKey, nameKey string) int {
+	editCount := edlib.OSADamerauLevenshteinDistance(foldSpelling(textKey), foldSpelling(nameKey))
+	if editCount > getMaxEditCount(textKey, nameKey) {
+		return tooManyEdits
+	}
+	return editCount
 }
 
 func getMaxEditCount(textKey, nameKey string) int {
