@@ -2,6 +2,7 @@ package formats
 
 import (
 	"fmt"
+	"slices"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/osm"
@@ -11,7 +12,7 @@ const (
 	// elementPassCount is the number of passes that readElements makes at most.
 	elementPassCount = 4
 	// maximumChildCount bounds the memory per outline. That many evenly spaced nodes locate a building.
-	maximumChildCount = 8
+	maximumChildCount = 4
 )
 
 // element is a node, way or relation of a PBF or Overpass file.
@@ -90,7 +91,9 @@ func (e *emitter) emitElement(source element) error {
 type outlineIndex struct {
 	pending        map[elementKey]children
 	nodeIDsByWayID map[int64][]int64
-	pointsByNodeID map[int64]orb.Point
+	// nodeIDs is sorted, and points is parallel to it. A map would take several times the memory.
+	nodeIDs []int64
+	points  []orb.Point
 }
 
 func (o *outlineIndex) isPending(elementType osm.Type, id int64, hasRelevantTag bool) bool {
@@ -102,42 +105,54 @@ func (o *outlineIndex) isPending(elementType osm.Type, id int64, hasRelevantTag 
 }
 
 func (o *outlineIndex) loadMemberWays(scan elementScanner) error {
-	o.nodeIDsByWayID = map[int64][]int64{}
-	listWayIDs := func(outline children) []int64 { return outline.wayIDs }
-	return o.scanChildren(scan, osm.TypeWay, listWayIDs, func(way element) {
+	wayIDs := o.collectIDs(func(outline children) []int64 { return outline.wayIDs })
+	o.nodeIDsByWayID = make(map[int64][]int64, len(wayIDs))
+	return scanByID(scan, osm.TypeWay, wayIDs, func(_ int, way element) {
 		o.nodeIDsByWayID[way.id] = sampleIDs(way.children.nodeIDs)
 	})
 }
 
 func (o *outlineIndex) loadNodes(scan elementScanner) error {
-	o.pointsByNodeID = map[int64]orb.Point{}
-	return o.scanChildren(scan, osm.TypeNode, o.listNodeIDs, func(node element) {
+	o.nodeIDs = o.collectIDs(o.listNodeIDs)
+	o.points = make([]orb.Point, len(o.nodeIDs))
+	return scanByID(scan, osm.TypeNode, o.nodeIDs, func(index int, node element) {
 		if node.center != nil {
-			o.pointsByNodeID[node.id] = *node.center
+			o.points[index] = *node.center
 		}
 	})
 }
 
-// scanChildren visits the elements of childType that listIDs returns for any pending outline.
-func (o *outlineIndex) scanChildren(scan elementScanner, childType osm.Type, listIDs func(children) []int64, visit func(element)) error {
-	isNeeded := map[int64]bool{}
+// collectIDs returns the sorted, distinct results of listIDs for all pending outlines.
+func (o *outlineIndex) collectIDs(listIDs func(children) []int64) []int64 {
+	var ids []int64
 	for _, outline := range o.pending {
-		for _, id := range listIDs(outline) {
-			isNeeded[id] = true
-		}
+		ids = append(ids, listIDs(outline)...)
 	}
-	if len(isNeeded) == 0 {
+	slices.Sort(ids)
+	return slices.Compact(ids)
+}
+
+// scanByID visits the elements of expectedType that are in sortedIDs, each with its index there.
+func scanByID(scan elementScanner, expectedType osm.Type, sortedIDs []int64, visit func(index int, found element)) error {
+	if len(sortedIDs) == 0 {
 		return nil
 	}
-	filter := func(elementType osm.Type, id int64, _ bool) bool { return elementType == childType && isNeeded[id] }
-	return scan(filter, func(child element) error {
-		visit(child)
+	filter := func(elementType osm.Type, id int64, _ bool) bool {
+		if elementType != expectedType {
+			return false
+		}
+		_, isFound := slices.BinarySearch(sortedIDs, id)
+		return isFound
+	}
+	return scan(filter, func(found element) error {
+		index, _ := slices.BinarySearch(sortedIDs, found.id)
+		visit(index, found)
 		return nil
 	})
 }
 
 func (o *outlineIndex) listNodeIDs(outline children) []int64 {
-	nodeIDs := append([]int64(nil), outline.nodeIDs...)
+	nodeIDs := slices.Clone(outline.nodeIDs)
 	for _, wayID := range outline.wayIDs {
 		nodeIDs = append(nodeIDs, o.nodeIDsByWayID[wayID]...)
 	}
@@ -148,8 +163,8 @@ func (o *outlineIndex) listNodeIDs(outline children) []int64 {
 func (o *outlineIndex) computeCenter(key elementKey) *orb.Point {
 	var points orb.MultiPoint
 	for _, nodeID := range o.listNodeIDs(o.pending[key]) {
-		if point, isFound := o.pointsByNodeID[nodeID]; isFound {
-			points = append(points, point)
+		if index, _ := slices.BinarySearch(o.nodeIDs, nodeID); o.points[index] != (orb.Point{}) {
+			points = append(points, o.points[index])
 		}
 	}
 	return computeCenter(points)

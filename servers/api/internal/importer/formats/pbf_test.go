@@ -56,5 +56,5 @@ func TestPBFDropsBytesThatAreNotUTF8(t *testing.T) {
 
 func TestSampleIDsSpreadsOverALongOutline(t *testing.T) {
 	ids := []int64{0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15}
-	assert.Equal(t, []int64{0, 2, 4, 6, 8, 10, 12, 14}, sampleIDs(ids))
+	assert.Equal(t, []int64{0, 4, 8, 12}, sampleIDs(ids))
 }
