@@ -5,7 +5,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@gorhom',
   '@iconify-icons',
-  '@fortawesome/react-native',
 ];
 
 function createProject(platform, testMatch) {

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { FIXED_PLACES } from '../dev/fixedPlaces';
 
 /** Returns `LAT,LNG` of the fixed place called `placeName`. */
-export function getDestination(placeName: string): string {
+function getDestination(placeName: string): string {
   const place = FIXED_PLACES.find(({ name }) => name === placeName);
   if (!place) {
     throw new Error(`No fixed place has the name ${placeName}`);

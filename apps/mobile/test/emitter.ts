@@ -7,7 +7,7 @@ export function createEmitter<Value>() {
         listeners.delete(listener);
       };
     },
-    hasListeners: () => listeners.size > 0,
+    getListenerCount: () => listeners.size,
     emit: (value: Value) => listeners.forEach(listener => listener(value)),
   };
 }

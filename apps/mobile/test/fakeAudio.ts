@@ -30,7 +30,7 @@ export function createFakeTranscriber() {
     ...transcriber,
     /** True from `start` until `release`. */
     isAcquired: () => isAcquired,
-    hasListeners: results.hasListeners,
+    getListenerCount: results.getListenerCount,
     emitLevel: levels.emit,
     emitResult: results.emit,
     emitPartial(text: string) {

@@ -16,6 +16,14 @@ const PHONE_METRICS = {
 // The bottom sheet passes dependency arrays, which Reanimated warns about on every render.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
+// It also warns that its scroll view has no native handle, which no view has under Jest.
+const printWarning = console.warn;
+console.warn = (...parts: unknown[]) => {
+  if (!String(parts[0]).includes('scrollable node handle')) {
+    printWarning(...parts);
+  }
+};
+
 /** Renders the whole app on fake services and a fake clock, and waits until it has loaded. */
 export async function renderApp(options?: FakeServiceOptions): Promise<FakeServices> {
   const services = createFakeServices(options);
@@ -57,9 +65,14 @@ export async function typeText(label: string, text: string): Promise<void> {
   await advanceApp();
 }
 
-/** Taps the waveform, says `transcript`, and stays silent until listening ends. */
+/** Taps the waveform and says `transcript`. */
 export async function sayPhrase(services: FakeServices, transcript: string): Promise<void> {
   await pressControl('Search by voice');
+  await sayWords(services, transcript);
+}
+
+/** Says `transcript` into the open microphone, and stays silent until listening ends. */
+export async function sayWords(services: FakeServices, transcript: string): Promise<void> {
   act(() => services.transcriber.emitPartial(transcript));
   await advanceApp(SILENCE_TIMEOUT_MS);
 }

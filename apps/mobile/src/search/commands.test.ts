@@ -32,6 +32,8 @@ describe('choosing a result', () => {
     ['number two sounds good', 2],
     ['the second 1', 2],
     ['two', 2],
+    ['the second place', 2],
+    ['option number one', 1],
     ['number one, no wait, number two', 2],
     ['no, the third one', 3],
   ])('by number: "%s"', (transcript, rank) => {

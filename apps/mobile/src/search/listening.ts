@@ -4,9 +4,9 @@ import { createTimer, rejectOnAbort, rejectOnTimeout } from './cancellation';
 export const SILENCE_TIMEOUT_MS = 1500;
 /** Longer than the silence timeout, because a car's microphone can take two seconds to open. */
 export const FIRST_WORD_TIMEOUT_MS = 5000;
-export const MAX_LISTENING_MS = 15_000;
+const MAX_LISTENING_MS = 15_000;
 /** For a recognizer that does not start, or that sends no text at all. */
-export const TRANSCRIPTION_TIMEOUT_MS = 8000;
+const TRANSCRIPTION_TIMEOUT_MS = 8000;
 /** For a recognizer that has sent partial text, which then counts as its result. */
 export const FINAL_RESULT_TIMEOUT_MS = 800;
 const RELEASE_TIMEOUT_MS = 2000;

@@ -11,14 +11,16 @@ function buildEmptyOutcome(requestedRadiusKm: number): EmptyOutcome {
 test('the Empty state names the requested radius and offers to widen it', () => {
   expect(describeEmptySearch(buildEmptyOutcome(1), METRIC_FORMAT)).toEqual({
     title: 'No matches nearby',
-    message: 'Nothing like that within 1 km of you.',
+    message: 'Nothing like that within 1\u00a0km of you.',
     canWiden: true,
     cities: [],
   });
 });
 
 test('the radius from Settings appears in both units for a user of miles', () => {
-  expect(describeEmptySearch(buildEmptyOutcome(5), US_FORMAT).message).toContain('5 km (3.1 mi)');
+  expect(describeEmptySearch(buildEmptyOutcome(5), US_FORMAT).message).toContain(
+    '5\u00a0km (3.1\u00a0mi)',
+  );
 });
 
 test('a search at 25 km cannot be widened', () => {

@@ -1,7 +1,15 @@
 import type { Place } from '../services/apiTypes';
 import { formatRadius } from './formatting';
 import { canWidenSearch } from './radius';
-import type { CompletedSearch, DisplayFormat, EmptyOutcome, SearchErrorKind } from './types';
+import type {
+  CompletedSearch,
+  DisplayFormat,
+  DistanceUnit,
+  EmptyOutcome,
+  SearchErrorKind,
+} from './types';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 export interface ErrorDescription {
   title: string;
@@ -91,14 +99,12 @@ export function describeEmptySearch(
     };
   }
   const subject = search.intent.openNow ? 'Nothing like that is open' : 'Nothing like that';
+  const radius = formatRequestedRadius(search, format);
   const canWiden = canWidenSearch(search);
   const suggestion = canWiden ? '' : ' Try another craving.';
   return {
     title: 'No matches nearby',
-    message: `${subject} within ${formatRequestedRadius(
-      search,
-      format,
-    )} of ${originName}.${suggestion}`,
+    message: `${subject} within ${radius} of ${originName}.${suggestion}`,
     canWiden,
     cities: [],
   };
@@ -106,8 +112,9 @@ export function describeEmptySearch(
 
 /** The radius in Settings is set in kilometers, so it appears in both units. */
 function formatRequestedRadius(search: CompletedSearch, { unit }: DisplayFormat): string {
-  const radius = formatRadius(search.requestedRadiusKm, unit);
+  const formatIn = (radiusUnit: DistanceUnit) =>
+    formatRadius(search.requestedRadiusKm, radiusUnit).replace(' ', NO_BREAK_SPACE);
   return unit === 'mi' && search.intent.radiusKm === null
-    ? `${formatRadius(search.requestedRadiusKm, 'km')} (${radius})`
-    : radius;
+    ? `${formatIn('km')} (${formatIn('mi')})`
+    : formatIn(unit);
 }

@@ -3,7 +3,7 @@ import type { InterpretedTranscript } from './interpretation';
 import { normalizeText } from './text';
 import type { ResultsOutcome, SearchOutcome } from './types';
 
-export const PREFETCH_DELAY_MS = 500;
+const PREFETCH_DELAY_MS = 500;
 
 /** A search whose interpretation has been requested. It has no visible effect. */
 export interface StartedSearch {

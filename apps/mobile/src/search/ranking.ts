@@ -18,7 +18,7 @@ export interface RankingOptions {
   relevance: Record<string, number>;
 }
 
-/** Orders `places` by fewest unmet criteria, then by score unless sorting by distance, then by distance. */
+/** Orders `places` by fewest unmet criteria, score and distance. "Closest" skips the score. */
 export function rankPlaces(places: Place[], options: RankingOptions): Candidate[] {
   const usesScore = options.intent.sortBy === 'score';
   return places

@@ -67,6 +67,11 @@ test('a dish that the record does not list is never claimed', () => {
   expect(reasons[0]).toBe('Closest Thai of the two');
 });
 
+test('the requested type becomes the first type of a result', () => {
+  const [result] = explainPlaces([{ types: ['pizza', 'donut', 'cafe'] }], { cuisine: 'donuts' });
+  expect(result?.place.types).toEqual(['donut', 'pizza', 'cafe']);
+});
+
 test('a confirmed diet is stated as options', () => {
   const grill: PlaceOverrides = { types: ['grill'], dietary: ['vegan'] };
   expect(getReasons([grill], { cuisine: null, dietary: ['vegan'] })).toEqual(['Vegan options']);

@@ -36,7 +36,8 @@ export function explainCandidates(
     const options = listReasons(candidate, others, search).map(capitalizeFirstLetter);
     const reason = warning || options.find(option => !usedReasons.has(option)) || 'One more option';
     usedReasons.add(reason);
-    return { ...candidate, rank: index + 1, reason, isReasonWarning: warning !== '' };
+    const place = promoteMatchedType(candidate.place, search.intent);
+    return { ...candidate, place, rank: index + 1, reason, isReasonWarning: warning !== '' };
   });
 }
 
@@ -56,7 +57,8 @@ function listReasons(
   if (superlative && confirmations.length === 0) {
     const scope = others.length === 1 ? 'of the two' : 'of the three';
     const reason = `${superlative} ${category} ${scope}`;
-    return [reason.length <= MAX_LINE_LENGTH ? reason : `${superlative} ${scope}`];
+    const includesCategory = reason.length <= MAX_LINE_LENGTH && !category.endsWith('s');
+    return [includesCategory ? reason : `${superlative} ${scope}`];
   }
   const otherTraits = others.flatMap(other => getTraits(other.place, intent));
   const streetName = getStreetName(place.address);
@@ -81,6 +83,11 @@ function getMatchedType(place: Place, intent: Intent): string {
   const isRequested = (type: string) =>
     toSingularWords(type).every(word => requestWords.includes(word));
   return types.find(isRequested) ?? types[0] ?? 'restaurant';
+}
+
+/** The first type chooses a card's picture and category, so it is the one that was asked for. */
+function promoteMatchedType(place: Place, intent: Intent): Place {
+  return { ...place, types: compactTexts([getMatchedType(place, intent), ...place.types]) };
 }
 
 function toSingularWords(text: string): string[] {

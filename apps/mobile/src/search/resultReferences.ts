@@ -1,4 +1,5 @@
 import { distance as getEditDistance } from 'fastest-levenshtein';
+import { createPhraseSet } from './phraseSet';
 import { normalizeText } from './text';
 import type { RankedResult } from './types';
 
@@ -13,9 +14,9 @@ const HOMOPHONES = new Map(
   Object.entries({ won: 1, juan: 1, to: 2, too: 2, tree: 3, free: 3, for: 4, fore: 4 }),
 );
 
-const NUMBER_REFERENCE =
-  /^(?:the )?((?:(?:number|no(?= \d)|option|result|choice|pin) )+)?(\w+)(?: (?:one|1|option|result|choice|place|restaurant))?$/;
-const PROPERTY_REFERENCE = /^(?:the (.+?)(?: one| 1| option)?|(.+) (?:one|option))$/;
+const ARTICLE = /^the /;
+const NUMBER_LABELS = createPhraseSet('number | option | result | choice | pin');
+const RESULT_NOUNS = / (?:one|1|option|result|choice)$/;
 
 /** The share of a name's letters that the recognizer may get wrong. */
 const MAX_NAME_ERROR_RATE = 0.2;
@@ -61,17 +62,23 @@ export function selectByRank(rank: number, results: RankedResult[]): Selection {
 
 /** Resolves "number two", "the second one" or "2". */
 export function selectByNumber(phrase: string, results: RankedResult[]): Selection | null {
-  const [, label, word = ''] = NUMBER_REFERENCE.exec(phrase) ?? [];
-  // Without "number", a homophone is an ordinary word and a large number may be a name.
-  const rank = label ? HOMOPHONES.get(word) ?? parseNumber(word) : parseNumber(word);
-  return rank === null || (!label && rank > CARDINALS.length) ? null : selectByRank(rank, results);
+  const text = phrase.replace(ARTICLE, '').replace(/^no (?=\d)/, 'number ');
+  const labelledWord = NUMBER_LABELS.removePrefix(text);
+  // Without a label, a homophone is an ordinary word and a large number may be a name.
+  const rank =
+    labelledWord === null
+      ? parseNumber(text.replace(RESULT_NOUNS, '').replace(/ (?:place|restaurant)$/, ''))
+      : HOMOPHONES.get(labelledWord) ?? parseNumber(labelledWord);
+  const maxRank = labelledWord === null ? CARDINALS.length : Infinity;
+  return rank === null || rank > maxRank ? null : selectByRank(rank, results);
 }
 
 /** Resolves "the closest one", "the cheapest" or "the last one". */
 export function selectByProperty(phrase: string, results: RankedResult[]): Selection | null {
-  const [, afterArticle, beforeNoun] = PROPERTY_REFERENCE.exec(phrase) ?? [];
-  const property = PROPERTIES.find(({ pattern }) => pattern.test(afterArticle ?? beforeNoun ?? ''));
-  if (!property || results.length === 0) {
+  const text = phrase.replace(ARTICLE, '').replace(RESULT_NOUNS, '');
+  const property = PROPERTIES.find(({ pattern }) => pattern.test(text));
+  // Without an article or a noun, "closer" and "cheaper" are follow-ups.
+  if (!property || text === phrase || results.length === 0) {
     return null;
   }
   const lowestKey = Math.min(...results.map(result => property.getSortKey(result) ?? Infinity));
@@ -134,7 +141,7 @@ function isGenericPhrase(phrase: string, results: RankedResult[]): boolean {
 /** Splits `name` into words that compare equal for "The Ten Tacos" and "10 taco". */
 function getNameWords(name: string): string[] {
   return normalizeText(name)
-    .replace(/^the /, '')
+    .replace(ARTICLE, '')
     .split(' ')
     .map(word => String(parseNumber(word) ?? word.replace(/s$/, '')));
 }
