@@ -12,6 +12,8 @@ tags:
     description: The routes that the app calls. They need no account.
   - name: health
     description: Probes for a load balancer or an orchestrator.
+  - name: admin
+    description: Background imports for operators. These routes exist only on a server that is configured for them.
 
 paths:
   /interpret:
@@ -178,8 +180,123 @@ paths:
               schema: { $ref: '#/components/schemas/Health' }
         default: { $ref: '#/components/responses/Error' }
 
+  /admin/tokens:
+    post:
+      tags: [admin]
+      operationId: createToken
+      summary: Sign in as an operator
+      description: One address can make 10 attempts a minute.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Credentials' }
+      responses:
+        '200':
+          description: A bearer token, which is valid for 15 minutes.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AccessToken' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/jobs:
+    get:
+      tags: [admin]
+      operationId: listJobs
+      summary: List the import jobs of all operators
+      security: [{ operatorToken: [] }]
+      responses:
+        '200':
+          description: The latest 100 jobs, newest first.
+          content:
+            application/json:
+              schema:
+                type: array
+                items: { $ref: '#/components/schemas/Job' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [admin]
+      operationId: createJob
+      summary: Upload a data file and queue its import
+      description: The body's limit is the server's `MAX_UPLOAD_MIB`, which is 2,048 MiB by default.
+      security: [{ operatorToken: [] }]
+      parameters:
+        - name: dataset
+          in: query
+          required: true
+          description: The dataset to create or replace.
+          schema: { type: string, minLength: 1, maxLength: 200, example: portland }
+        - name: attribution
+          in: query
+          allowEmptyValue: true
+          description: The credit to display with the dataset's restaurants.
+          schema: { type: string, maxLength: 200, x-go-type-skip-optional-pointer: true }
+        - name: column
+          in: query
+          description: Maps a CSV column to its header in the file, as in `name=Business`.
+          schema:
+            type: array
+            maxItems: 30
+            items: { type: string, maxLength: 200, pattern: '^[^=]+=', example: name=Business }
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema: { type: string, format: binary }
+      responses:
+        '202':
+          description: The queued job.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Job' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/jobs/{jobId}/cancel:
+    post:
+      tags: [admin]
+      operationId: cancelJob
+      summary: Cancel a job
+      description: >-
+        A queued job is canceled at once. A running job is canceled when its worker has rolled back,
+        or succeeds if it had already committed. A job that has ended gives 409.
+      security: [{ operatorToken: [] }]
+      parameters:
+        - $ref: '#/components/parameters/JobId'
+      responses:
+        '202':
+          description: The job after the request.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Job' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/jobs/{jobId}/events:
+    get:
+      tags: [admin]
+      operationId: watchJob
+      summary: Follow a job over a WebSocket
+      description: >-
+        Each message is a whole `Job` as JSON: a snapshot on connection, then later states in order
+        of `sequence`. The server closes with code 1000 after the final state, 1008 when the token
+        is no longer valid, and 1011 after a failure.
+      security: [{ operatorToken: [] }]
+      parameters:
+        - $ref: '#/components/parameters/JobId'
+      responses:
+        '101':
+          description: The connection is now a WebSocket.
+        default: { $ref: '#/components/responses/Error' }
+
 components:
+  securitySchemes:
+    operatorToken: { type: http, scheme: bearer, bearerFormat: JWT }
+
   parameters:
+    JobId:
+      name: jobId
+      in: path
+      required: true
+      schema: { type: integer, format: int64, minimum: 1 }
     OptionalLat:
       name: lat
       in: query
@@ -487,6 +604,60 @@ components:
           description: Up to five covered cities. The nearest come first, or the largest without a position.
           type: array
           items: { $ref: '#/components/schemas/Place' }
+
+    Credentials:
+      type: object
+      required: [email, password]
+      properties:
+        email: { type: string, maxLength: 254, example: operator@example.com }
+        password: { type: string, format: password, maxLength: 200 }
+
+    AccessToken:
+      type: object
+      required: [token]
+      properties:
+        token: { type: string }
+
+    JobStatus:
+      type: string
+      enum: [queued, running, succeeded, failed, canceled]
+
+    Job:
+      type: object
+      required:
+        - id
+        - dataset
+        - operatorEmail
+        - status
+        - phase
+        - percent
+        - attemptCount
+        - report
+        - sequence
+        - createdAt
+      properties:
+        id: { type: integer, format: int64 }
+        dataset: { type: string }
+        operatorEmail:
+          description: The operator who uploaded the file, and who receives the report.
+          type: string
+        status: { $ref: '#/components/schemas/JobStatus' }
+        phase:
+          description: >-
+            `downloading`, `waiting`, `reading`, `indexing` or `optimizing` while the job is running,
+            and empty otherwise.
+          type: string
+        percent:
+          description: The progress of the current attempt.
+          type: integer
+          minimum: 0
+          maximum: 100
+        attemptCount: { type: integer, description: How many times a worker has started the job. }
+        report:
+          description: The import summary, or why the last attempt failed, as plain text.
+          type: string
+        sequence: { type: integer, description: Increases with each change of the job. }
+        createdAt: { type: string, format: date-time }
 
     Health:
       type: object

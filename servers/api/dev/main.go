@@ -1,10 +1,12 @@
 // Command dev runs the API server for development. Unlike `saybite serve`, it creates and migrates
-// its database, loads the sample dataset and accepts requests from the browser preview.
+// its database, loads the sample dataset and accepts requests from the browser preview. It also runs
+// a worker, stand-ins for Redis, S3 and SMTP, and a test login.
 package main
 
 import (
 	"context"
 	"fmt"
+	"io"
 	"log/slog"
 	"os"
 
@@ -14,13 +16,13 @@ import (
 )
 
 func main() {
-	if err := runServer(server.NewSignalContext(), slog.Default()); err != nil {
+	if err := runServer(server.NewSignalContext(), slog.Default(), os.Stdout); err != nil {
 		fmt.Fprintln(os.Stderr, "Error:", err)
 		os.Exit(1)
 	}
 }
 
-func runServer(ctx context.Context, logger *slog.Logger) error {
+func runServer(ctx context.Context, logger *slog.Logger, output io.Writer) error {
 	settings, err := config.LoadServer()
 	if err != nil {
 		return err
@@ -41,5 +43,5 @@ func runServer(ctx context.Context, logger *slog.Logger) error {
 	if err := loadSampleDataset(ctx, db, logger); err != nil {
 		return fmt.Errorf("load the sample dataset: %w", err)
 	}
-	return server.Run(ctx, server.Options{Settings: settings, DB: db, Logger: logger})
+	return runWithStandIns(ctx, server.Options{Settings: settings, DB: db, Logger: logger}, output)
 }

@@ -4,18 +4,22 @@ import (
 	"encoding/json"
 	"net"
 	"net/http"
+	"regexp"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"saybite/internal/adminclient"
 	"saybite/internal/api"
+	"saybite/internal/importer"
 	"saybite/internal/testdb"
 	"saybite/internal/testlog"
 )
 
-// startServer runs the entry point on a database that does not exist yet, and returns its base URL.
-func startServer(t *testing.T) string {
+// startServer runs the entry point on a database that does not exist yet, and returns its output.
+func startServer(t *testing.T) (baseURL string, output *testlog.Recorder) {
 	t.Helper()
 	databaseURL, port := testdb.GenerateURL(t), findFreePort(t)
 	testdb.DropAtCleanup(t, databaseURL)
@@ -28,10 +32,10 @@ func startServer(t *testing.T) string {
 
 	logger, log := testlog.NewLogger()
 	runErrors := make(chan error, 1)
-	go func() { runErrors <- runServer(t.Context(), logger) }()
+	go func() { runErrors <- runServer(t.Context(), logger, log) }()
 	t.Cleanup(func() { assert.NoError(t, <-runErrors) })
 	log.WaitForText(t, "listening")
-	return "http://127.0.0.1:" + port
+	return "http://127.0.0.1:" + port, log
 }
 
 func findFreePort(t *testing.T) string {
@@ -45,7 +49,8 @@ func findFreePort(t *testing.T) string {
 }
 
 func TestFirstStart(t *testing.T) {
-	request, err := http.NewRequest(http.MethodGet, startServer(t)+"/places?lat=40.7295&lng=-73.9965&radiusKm=5", nil)
+	baseURL, _ := startServer(t)
+	request, err := http.NewRequest(http.MethodGet, baseURL+"/places?lat=40.7295&lng=-73.9965&radiusKm=5", nil)
 	require.NoError(t, err)
 	request.Header.Set("Origin", "http://localhost:3000")
 
@@ -62,4 +67,19 @@ func TestFirstStart(t *testing.T) {
 	t.Run("allows the browser preview", func(t *testing.T) {
 		assert.Equal(t, "*", response.Header.Get("Access-Control-Allow-Origin"))
 	})
+}
+
+func TestPrintedLoginImportsAFileAndTheMailIsPrinted(t *testing.T) {
+	baseURL, output := startServer(t)
+	login := regexp.MustCompile(`--email (\S+)\s+Password: (\S+)`).FindStringSubmatch(output.String())
+	require.NotNil(t, login)
+	client, err := adminclient.New(baseURL)
+	require.NoError(t, err)
+	require.NoError(t, client.SignIn(t.Context(), login[1], login[2]))
+	file := strings.NewReader("name,lat,lng,time_zone\nLuca,40.7,-74,America/New_York\n")
+
+	_, err = client.CreateJob(t.Context(), importer.Options{Dataset: "guide"}, file, file.Size())
+
+	require.NoError(t, err)
+	output.WaitForText(t, "Subject: Saybite import succeeded: guide (job 1)\n\nImported dataset")
 }

@@ -1,43 +1,19 @@
 package main
 
 import (
-	"os"
-	"path/filepath"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"saybite/internal/testdb"
 )
-
-// executeCommand returns what the command wrote to standard output and standard error.
-func executeCommand(t *testing.T, args ...string) (string, error) {
-	t.Helper()
-	var output strings.Builder
-	root := newRootCommand()
-	root.SetOut(&output)
-	root.SetErr(&output)
-	root.SetArgs(args)
-	err := root.ExecuteContext(t.Context())
-	return output.String(), err
-}
-
-func mustExecuteCommand(t *testing.T, args ...string) string {
-	t.Helper()
-	output, err := executeCommand(t, args...)
-	require.NoError(t, err)
-	return output
-}
 
 // importGuide imports a file with one restaurant into a new database, and returns the output.
 func importGuide(t *testing.T, flags ...string) string {
 	t.Helper()
 	t.Setenv("DATABASE_URL", testdb.CreateEmptyDatabase(t))
 	mustExecuteCommand(t, "migrate")
-	path := filepath.Join(t.TempDir(), "guide.csv")
-	require.NoError(t, os.WriteFile(path, []byte("Venue,lat,lng\nLuca,40.7,-74\n"), 0o600))
+	path := writeGuide(t, "Venue,lat,lng\nLuca,40.7,-74\n")
 	return mustExecuteCommand(t, append([]string{"import", path, "--column", "name=Venue"}, flags...)...)
 }
 

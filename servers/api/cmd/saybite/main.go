@@ -2,6 +2,7 @@
 package main
 
 import (
+	"log/slog"
 	"os"
 
 	"github.com/spf13/cobra"
@@ -25,8 +26,27 @@ func newRootCommand() *cobra.Command {
 	root.AddCommand(
 		newMigrateCommand(),
 		newServeCommand(),
+		newWorkerCommand(),
 		newImportCommand(),
 		newDatasetsCommand(),
+		newOperatorsCommand(),
+		newJobsCommand(),
 	)
 	return root
+}
+
+func newCommandGroup(name, description string, subcommands ...*cobra.Command) *cobra.Command {
+	group := &cobra.Command{
+		Use:   name,
+		Short: description,
+		// Without these two, an unknown subcommand exits with status 0.
+		Args: cobra.NoArgs,
+		RunE: func(command *cobra.Command, _ []string) error { return command.Help() },
+	}
+	group.AddCommand(subcommands...)
+	return group
+}
+
+func newLogger(command *cobra.Command) *slog.Logger {
+	return slog.New(slog.NewJSONHandler(command.ErrOrStderr(), nil))
 }

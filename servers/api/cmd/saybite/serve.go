@@ -1,12 +1,11 @@
 package main
 
 import (
-	"log/slog"
-
 	"github.com/spf13/cobra"
 
 	"saybite/internal/config"
 	"saybite/internal/database"
+	"saybite/internal/operators"
 	"saybite/internal/server"
 )
 
@@ -24,11 +23,18 @@ func runServe(command *cobra.Command, _ []string) error {
 	if err != nil {
 		return err
 	}
+	adminSettings, err := config.LoadAdmin()
+	if err != nil {
+		return err
+	}
 	db, err := openDatabase(command.Context())
 	if err != nil {
 		return err
 	}
 	defer database.Close(db)
-	logger := slog.New(slog.NewJSONHandler(command.ErrOrStderr(), nil))
-	return server.Run(command.Context(), server.Options{Settings: settings, DB: db, Logger: logger})
+	options := server.Options{Settings: settings, DB: db, Logger: newLogger(command)}
+	if adminSettings != nil {
+		options.Admin = &server.AdminOptions{Settings: *adminSettings, Operators: operators.NewRepository(db)}
+	}
+	return server.Run(command.Context(), options)
 }

@@ -12,14 +12,19 @@ import (
 
 type variables = map[string]string
 
-// loadServer ignores the developer's own environment.
-func loadServer(t *testing.T, environment variables) (config.Server, error) {
+// setEnvironment sets every variable of settings, so that the developer's own values are ignored.
+func setEnvironment(t *testing.T, settings any, environment variables) {
 	t.Helper()
-	fields, err := env.GetFieldParams(&config.Server{})
+	fields, err := env.GetFieldParams(settings)
 	require.NoError(t, err)
 	for _, field := range fields {
 		t.Setenv(field.Key, environment[field.Key])
 	}
+}
+
+func loadServer(t *testing.T, environment variables) (config.Server, error) {
+	t.Helper()
+	setEnvironment(t, &config.Server{}, environment)
 	return config.LoadServer()
 }
 

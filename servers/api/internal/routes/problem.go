@@ -9,6 +9,9 @@ import (
 
 	"saybite/internal/api"
 	"saybite/internal/database"
+	"saybite/internal/importer"
+	"saybite/internal/jobs"
+	"saybite/internal/operators"
 )
 
 // statusClientClosedRequest is the conventional log status of a request that the client aborted.
@@ -22,19 +25,37 @@ type problemKind struct {
 
 var (
 	problemInvalidRequest      = problemKind{http.StatusBadRequest, "invalid_request"}
+	problemInvalidCredentials  = problemKind{http.StatusUnauthorized, "invalid_credentials"}
+	problemInvalidToken        = problemKind{http.StatusUnauthorized, "invalid_token"}
 	problemNotFound            = problemKind{http.StatusNotFound, "not_found"}
 	problemMethodNotAllowed    = problemKind{http.StatusMethodNotAllowed, "method_not_allowed"}
+	problemJobEnded            = problemKind{http.StatusConflict, "job_ended"}
 	problemBodyTooLarge        = problemKind{http.StatusRequestEntityTooLarge, "body_too_large"}
 	problemRateLimited         = problemKind{http.StatusTooManyRequests, "rate_limited"}
 	problemInternalError       = problemKind{http.StatusInternalServerError, "internal_error"}
 	problemDatabaseUnavailable = problemKind{http.StatusServiceUnavailable, "database_unavailable"}
+	problemStorageUnavailable  = problemKind{http.StatusServiceUnavailable, "storage_unavailable"}
 )
+
+// problemKindByError lists the errors whose own text, without what they wrap, a client may receive.
+var problemKindByError = map[error]problemKind{
+	errIncompletePosition:           problemInvalidRequest,
+	operators.ErrInvalidCredentials: problemInvalidCredentials,
+	operators.ErrInvalidToken:       problemInvalidToken,
+	jobs.ErrIncompleteUpload:        problemInvalidRequest,
+	jobs.ErrNotFound:                problemNotFound,
+	jobs.ErrAlreadyEnded:            problemJobEnded,
+	jobs.ErrStorageUnavailable:      problemStorageUnavailable,
+}
 
 // abortWithProblem responds with RFC 9457 problem details, unless a response has already started.
 func abortWithProblem(c *gin.Context, kind problemKind, detail string) {
 	c.Abort()
 	if c.Writer.Written() {
 		return
+	}
+	if kind.status == http.StatusUnauthorized {
+		c.Header("WWW-Authenticate", "Bearer")
 	}
 	c.Header("Content-Type", "application/problem+json")
 	c.JSON(kind.status, api.Problem{
@@ -54,12 +75,25 @@ func abortWithRequestError(c *gin.Context, err error) {
 	abortWithProblem(c, problemInvalidRequest, err.Error())
 }
 
-// abortWithHandlerError reports a failed operation without revealing its cause to the client.
+// abortWithParameterError is the error handler of the generated parameter binding.
+func abortWithParameterError(c *gin.Context, err error, _ int) {
+	abortWithRequestError(c, err)
+}
+
+// abortWithHandlerError reports a failed operation without revealing an internal cause to the client.
 func abortWithHandlerError(c *gin.Context, err error) {
 	c.Set(handlerErrorKey{}, err)
-	switch {
-	case errors.Is(err, errIncompletePosition):
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge || errors.Is(err, importer.ErrInvalidOptions) {
 		abortWithRequestError(c, err)
+		return
+	}
+	for target, kind := range problemKindByError {
+		if errors.Is(err, target) {
+			abortWithProblem(c, kind, target.Error())
+			return
+		}
+	}
+	switch {
 	case c.Request.Context().Err() != nil:
 		c.AbortWithStatus(statusClientClosedRequest)
 	case database.IsUnavailable(err):

@@ -38,9 +38,11 @@ type Services struct {
 	Places       PlaceSearcher
 	Geocoder     Geocoder
 	PingDatabase func(ctx context.Context) error
+	// Admin is nil on a server without the /admin routes.
+	Admin *AdminServices
 }
 
-// NewRouter returns a router with the search routes, the probes and the API reference.
+// NewRouter returns a router with the routes of openapi.yaml and the API reference.
 func NewRouter(settings config.Server, services Services, logger *slog.Logger) (*gin.Engine, error) {
 	router, err := newEngine(settings, logger)
 	if err != nil {
@@ -50,8 +52,10 @@ func NewRouter(settings config.Server, services Services, logger *slog.Logger) (
 	if err != nil {
 		return nil, err
 	}
-	// The validator buffers the request body, so a route that streams its body needs another group.
-	registerOperations(router.Group("", validator), services)
+	registerOperations(router.Group("", validator.requireValidRequest), services)
+	if services.Admin != nil {
+		registerAdminOperations(router, *services.Admin, validator)
+	}
 	registerReference(router)
 	return router, nil
 }
@@ -106,9 +110,7 @@ func registerOperations(router gin.IRouter, services Services) {
 		HandlerErrorFunc:         abortWithHandlerError,
 		ResponseErrorHandlerFunc: abortWithHandlerError,
 	})
-	api.RegisterHandlersWithOptions(router, strictHandler, api.GinServerOptions{
-		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithRequestError(c, err) },
-	})
+	api.RegisterHandlersWithOptions(router, strictHandler, api.GinServerOptions{ErrorHandler: abortWithParameterError})
 }
 
 func registerReference(router gin.IRouter) {

@@ -27,44 +27,81 @@ const maxBodyBytes = 256 << 10
 // errInvalidText covers what passes schema validation and what PostgreSQL then rejects.
 var errInvalidText = errors.New("text must be valid UTF-8 without NUL characters")
 
-// newRequestValidator returns middleware that refuses a request unless it conforms to openapi.yaml.
+// requestValidator provides middleware that refuses a request unless it conforms to openapi.yaml.
 // Each refusal has the form "NAME: cause", where NAME is a parameter, a field of the body or "body".
-func newRequestValidator() (gin.HandlerFunc, error) {
-	operations, err := gorillamux.NewRouter(api.GetSpecification())
-	if err != nil {
-		return nil, fmt.Errorf("index the routes of openapi.yaml: %w", err)
-	}
-	return func(c *gin.Context) {
-		if err := validateRequest(c, operations); err != nil {
-			abortWithRequestError(c, err)
-		}
-	}, nil
+type requestValidator struct {
+	operations routers.Router
 }
 
-func validateRequest(c *gin.Context, operations routers.Router) error {
-	route, pathParams, err := operations.FindRoute(c.Request)
+func newRequestValidator() (requestValidator, error) {
+	operations, err := gorillamux.NewRouter(api.GetSpecification())
 	if err != nil {
-		return err
+		return requestValidator{}, fmt.Errorf("index the routes of openapi.yaml: %w", err)
 	}
-	query, err := parseQuery(c.Request.URL.RawQuery, route.Operation.Parameters)
+	return requestValidator{operations}, nil
+}
+
+// requireValidRequest validates the parameters and the body, which it reads into memory.
+func (v requestValidator) requireValidRequest(c *gin.Context) {
+	if err := v.validateRequest(c); err != nil {
+		abortWithRequestError(c, describeValidationError(err))
+	}
+}
+
+// requireValidParameters leaves the body unread, for a handler that streams it.
+func (v requestValidator) requireValidParameters(c *gin.Context) {
+	if err := v.validateParameters(c.Request); err != nil {
+		abortWithRequestError(c, describeValidationError(err))
+	}
+}
+
+func (v requestValidator) validateRequest(c *gin.Context) error {
+	input, err := v.buildInput(c.Request)
 	if err != nil {
 		return err
 	}
 	if err := bufferBody(c); err != nil {
 		return fmt.Errorf("body: %w", err)
 	}
-	err = openapi3filter.ValidateRequest(c.Request.Context(), &openapi3filter.RequestValidationInput{
-		Request:     c.Request,
+	return openapi3filter.ValidateRequest(c.Request.Context(), input)
+}
+
+// validateParameters avoids ValidateRequest, which reads the whole body of a route with a security
+// requirement, even with ExcludeRequestBody.
+func (v requestValidator) validateParameters(request *http.Request) error {
+	input, err := v.buildInput(request)
+	if err != nil {
+		return err
+	}
+	for _, parameter := range input.Route.Operation.Parameters {
+		if err := openapi3filter.ValidateParameter(request.Context(), input, parameter.Value); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (v requestValidator) buildInput(request *http.Request) (*openapi3filter.RequestValidationInput, error) {
+	route, pathParams, err := v.operations.FindRoute(request)
+	if err != nil {
+		return nil, err
+	}
+	query, err := parseQuery(request.URL.RawQuery, route.Operation.Parameters)
+	if err != nil {
+		return nil, err
+	}
+	return &openapi3filter.RequestValidationInput{
+		Request:     request,
 		PathParams:  pathParams,
 		QueryParams: query,
 		Route:       route,
-		// The handler binds the validated value instead of decoding the body again.
-		Options: &openapi3filter.Options{KeepValidatedValue: true},
-	})
-	if requestError, ok := errors.AsType[*openapi3filter.RequestError](err); ok {
-		return describeRequestError(requestError)
-	}
-	return err
+		Options: &openapi3filter.Options{
+			// A strict handler binds the validated value instead of decoding the body again.
+			KeepValidatedValue: true,
+			// requireOperator runs before the validator.
+			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
+		},
+	}, nil
 }
 
 // parseQuery refuses a malformed or undeclared parameter. Ignoring one would silently drop a filter,
@@ -111,8 +148,12 @@ func containsEscapedNUL(jsonText []byte) bool {
 	return bytes.Contains(bytes.ReplaceAll(jsonText, []byte(`\\`), nil), []byte(`\u0000`))
 }
 
-// describeRequestError shortens the validator's message, which includes the whole schema.
-func describeRequestError(requestError *openapi3filter.RequestError) error {
+// describeValidationError shortens the validator's message, which includes the whole schema.
+func describeValidationError(err error) error {
+	requestError, ok := errors.AsType[*openapi3filter.RequestError](err)
+	if !ok {
+		return err
+	}
 	name, cause := "body", requestError.Reason
 	if schemaError, ok := errors.AsType[*openapi3.SchemaError](requestError); ok {
 		name, cause = cmp.Or(strings.Join(schemaError.JSONPointer(), "."), name), schemaError.Reason

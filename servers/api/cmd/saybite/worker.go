@@ -1,0 +1,38 @@
+package main
+
+import (
+	"github.com/spf13/cobra"
+
+	"saybite/internal/config"
+	"saybite/internal/database"
+	"saybite/internal/importer"
+	"saybite/internal/jobs"
+)
+
+func newWorkerCommand() *cobra.Command {
+	return &cobra.Command{
+		Use:   "worker",
+		Short: "Import the files that operators upload, and mail the reports",
+		Args:  cobra.NoArgs,
+		RunE:  runWorker,
+	}
+}
+
+func runWorker(command *cobra.Command, _ []string) error {
+	settings, err := config.LoadWorker()
+	if err != nil {
+		return err
+	}
+	db, err := openDatabase(command.Context())
+	if err != nil {
+		return err
+	}
+	defer database.Close(db)
+	return jobs.RunWorker(command.Context(), jobs.WorkerOptions{
+		Settings: settings,
+		Timing:   jobs.DefaultTiming,
+		DB:       db,
+		Importer: importer.New(db),
+		Logger:   newLogger(command),
+	})
+}
