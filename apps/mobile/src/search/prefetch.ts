@@ -1,7 +1,7 @@
 import { createTimer, ignoreAbort } from './cancellation';
 import type { InterpretedTranscript } from './interpretation';
 import { normalizeText } from './text';
-import type { ResultsOutcome, SearchOutcome } from './types';
+import type { SearchOutcome } from './types';
 
 const PREFETCH_DELAY_MS = 500;
 
@@ -15,8 +15,6 @@ export interface StartedSearch {
 export interface Prefetcher {
   /** Discards the current prefetch, and starts another if `transcript` stays unchanged. */
   updateTranscript(transcript: string): void;
-  /** Returns the results of the current prefetch, if they have arrived. */
-  getReadyResults(): ResultsOutcome | null;
   /** Returns the prefetch if it matches `finalTranscript`, and discards it otherwise. */
   claimSearch(finalTranscript: string): StartedSearch | null;
   discardSearch(): void;
@@ -26,7 +24,6 @@ interface Prefetch {
   normalizedTranscript: string;
   controller: AbortController;
   search: StartedSearch | null;
-  outcome: SearchOutcome | null;
 }
 
 /** `startSearch` returns null for a transcript that must not be prefetched. */
@@ -40,7 +37,7 @@ export function createPrefetcher(
     const search = startSearch(transcript, prefetch.controller.signal);
     prefetch.search = search;
     if (search && (await search.interpretation).request.intent.command === 'search') {
-      prefetch.outcome = await search.getOutcome();
+      await search.getOutcome();
     }
   }
 
@@ -58,11 +55,10 @@ export function createPrefetcher(
       }
       discardSearch();
       const controller = new AbortController();
-      const prefetch = { normalizedTranscript, controller, search: null, outcome: null };
+      const prefetch = { normalizedTranscript, controller, search: null };
       current = prefetch;
       timer.start(PREFETCH_DELAY_MS, () => runPrefetch(prefetch, transcript).catch(ignoreAbort));
     },
-    getReadyResults: () => (current?.outcome?.status === 'results' ? current.outcome : null),
     claimSearch(finalTranscript) {
       timer.cancel();
       if (normalizeText(finalTranscript) !== current?.normalizedTranscript) {

@@ -1,8 +1,7 @@
-import { createTimer, throwIfAborted } from '../../search/cancellation';
+import { throwIfAborted } from '../../search/cancellation';
 import type { RecordingCallbacks, Utterance } from '../../search/listening';
 import { createPrefetcher, type Prefetcher } from '../../search/prefetch';
 import type { Reply } from '../../search/replies';
-import type { ResultsOutcome } from '../../search/types';
 import { selectVoiceAvailability } from '../deviceStore';
 import {
   getSessionRequest,
@@ -10,34 +9,19 @@ import {
   type SettledSession,
   type VoiceInputSession,
 } from '../sessionTypes';
-import { showNotice, showOutcome, startSearch } from './searching';
+import { showNotice, startSearch } from './searching';
 import { handleTranscript, isSearchTranscript, showVoiceError } from './transcriptHandler';
 import type { Turn } from './turns';
-
-/** The time that prefetched results wait for the recognizer's final transcript. */
-const EARLY_RESULTS_DELAY_MS = 50;
 
 /** Listens after a tap or a deep link, and handles what the user says. */
 export async function listenForRequest(turn: Turn): Promise<Reply | null> {
   turn.location.refreshPosition();
-  const previous = getSessionBeforeListening(turn);
   const prefetcher = createTurnPrefetcher(turn);
-  const earlyResults = createEarlyResults(turn, prefetcher);
-  const utterance = await recordUtterance(turn, {
-    onPartial: prefetcher.updateTranscript,
-    onStop: earlyResults.scheduleDisplay,
-  });
-  const displayedResults = earlyResults.finish();
+  const utterance = await recordUtterance(turn, { onPartial: prefetcher.updateTranscript });
   if (utterance.status !== 'completed' || utterance.transcript === '') {
     return showRecognitionFailure(turn, utterance);
   }
   const search = prefetcher.claimSearch(utterance.transcript);
-  if (displayedResults && search) {
-    return showOutcome(turn, displayedResults);
-  }
-  if (displayedResults) {
-    turn.setState({ session: previous });
-  }
   return handleTranscript(turn, utterance.transcript, 'voice', search);
 }
 
@@ -64,17 +48,20 @@ export function showVoiceUnavailable(turn: Turn): Reply {
 }
 
 /** Records an utterance and mirrors its progress in the session. */
-async function recordUtterance(turn: Turn, callbacks: RecordingCallbacks): Promise<Utterance> {
+async function recordUtterance(
+  turn: Turn,
+  callbacks: Partial<RecordingCallbacks>,
+): Promise<Utterance> {
   const previous = getSessionBeforeListening(turn);
   turn.setState({ session: { status: 'listening', partialTranscript: '', previous } });
   const utterance = await turn.audio.recordUtterance(turn.signal, {
     onPartial(partialTranscript) {
       updateVoiceInput(turn, { partialTranscript });
-      callbacks.onPartial(partialTranscript);
+      callbacks.onPartial?.(partialTranscript);
     },
     onStop() {
       updateVoiceInput(turn, { status: 'transcribing' });
-      callbacks.onStop();
+      callbacks.onStop?.();
     },
   });
   throwIfAborted(turn.signal);
@@ -117,40 +104,4 @@ function createTurnPrefetcher(turn: Turn): Prefetcher {
   );
   turn.signal.addEventListener('abort', prefetcher.discardSearch);
   return prefetcher;
-}
-
-/**
- * Recognizers take hundreds of milliseconds to confirm a transcript, if they ever do. Prefetched
- * results are displayed meanwhile, and are saved and read aloud only after the confirmation.
- */
-function createEarlyResults(turn: Turn, prefetcher: Prefetcher) {
-  const timer = createTimer();
-  let displayedResults: ResultsOutcome | null = null;
-
-  function displayResults() {
-    displayedResults = prefetcher.getReadyResults();
-    if (displayedResults) {
-      turn.setState({ session: displayedResults, offeredCommand: null });
-      turn.presenter.showSearch();
-    }
-  }
-
-  /** Results that the user acts on before the confirmation stay on screen, so they are saved. */
-  function handleAbort() {
-    timer.cancel();
-    if (displayedResults) {
-      turn.history.saveOutcome(displayedResults);
-    }
-  }
-
-  turn.signal.addEventListener('abort', handleAbort);
-  return {
-    scheduleDisplay: () => timer.start(EARLY_RESULTS_DELAY_MS, displayResults),
-    /** Returns the results that were displayed, if any. */
-    finish() {
-      timer.cancel();
-      turn.signal.removeEventListener('abort', handleAbort);
-      return displayedResults;
-    },
-  };
 }
