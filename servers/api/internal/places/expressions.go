@@ -1,6 +1,7 @@
 package places
 
 import (
+	"math"
 	"strings"
 
 	"github.com/jackc/pgx/v5/pgtype"
@@ -65,10 +66,18 @@ func bindTexts[Text ~string](texts []Text) pgtype.Array[string] {
 
 // buildDistanceM is geo.ComputeDistanceM in SQL.
 func buildDistanceM(origin geo.Point) clause.Expr {
+	lat, lng := roundCoordinate(origin.Lat), roundCoordinate(origin.Lng)
 	return gorm.Expr(
-		`? * asin(sqrt(sin(radians(lat - ?) / 2) ^ 2 + cos(radians(?)) * cos(radians(lat)) * sin(radians(lng - ?) / 2) ^ 2))`,
-		bindFloat(2*geo.EarthRadiusM), origin.Lat, origin.Lat, origin.Lng,
+		`? * asin(sqrt(sin(radians(lat - ?) / 2) ^ 2 + ? * cos(radians(lat)) * sin(radians(lng - ?) / 2) ^ 2))`,
+		bindFloat(2*geo.EarthRadiusM), lat, bindFloat(math.Cos(lat*math.Pi/180)), lng,
 	)
+}
+
+// roundCoordinate turns a value such as 1e-300 into 0, because PostgreSQL reports an underflow as
+// an error.
+func roundCoordinate(degrees float64) float64 {
+	const stepsPerDegree = 1e9
+	return math.Round(degrees*stepsPerDegree) / stepsPerDegree
 }
 
 // matchCoveringCells selects a superset of the circle through the index.

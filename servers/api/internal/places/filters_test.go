@@ -67,6 +67,11 @@ func TestRadius(t *testing.T) {
 			params{Lat: -16.8, Lng: 179.99}, []string{"Inside"},
 		},
 		{
+			"accepts coordinates whose square underflows",
+			[]places.Place{{Name: "Inside", Lat: 1e-200, Lng: 0.001}},
+			params{Lat: 1e-300, Lng: 1e-300}, []string{"Inside"},
+		},
+		{
 			"crosses a pole",
 			[]places.Place{{Name: "Inside", Lat: -89.99, Lng: -170}, {Name: "Outside", Lat: -89.9, Lng: -170}},
 			params{Lat: -89.99, Lng: 10}, []string{"Inside"},

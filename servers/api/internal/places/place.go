@@ -54,10 +54,10 @@ func BuildRow(place Place) []any {
 	classification := taxonomy.ClassifyPlace(place.Name, place.Types, place.Dietary)
 	return []any{
 		place.ID, place.Name, place.Address, encodeOptionalText(place.Phone), encodeOptionalText(place.Website), place.Attribution,
-		place.Lat, place.Lng, geo.ComputeSpatialKey(position), geo.ListCellIDs(position),
+		roundCoordinate(place.Lat), roundCoordinate(place.Lng), geo.ComputeSpatialKey(position), geo.ListCellIDs(position),
 		place.Rating, place.ReviewCount, place.PriceLevel,
 		convertStrings[string](classification.Types), convertStrings[string](classification.Dietary), classification.IsDrinksOnly,
-		convertStrings[string](classification.SearchTerms), buildNameTerms(place.Name),
+		append(classification.SearchTerms, buildRatingTierTerm(place.Rating)), buildNameTerms(place.Name),
 		convertStrings[string](place.Amenities), convertStrings[string](place.AbsentAmenities),
 		place.TimeZone, encodeSchedule(place.Hours), encodeOpenWeekdays(place.Hours),
 		encodeRanges(place.Hours, hours.Schedule.GetOpenRanges), encodeRanges(place.Hours, hours.Schedule.GetOpenLateRanges),

@@ -74,15 +74,10 @@ func bindRanking(request request, attempt attempt, bounds scanBounds) map[string
 		"unmetBits":     buildUnmetBits(listCriteria(request)),
 		"baseScore":     buildBaseScore(request),
 		"distanceM":     buildDistanceM(request.origin),
-		"isMatch": matchAll(
-			matchCoveringCells(request.origin, bounds.radiusM),
-			gorm.Expr("? >= ?", scoredRating, bounds.minRating),
-			attempt.condition,
-			matchHardFilters(request),
-		),
-		"score":       buildScore(request),
-		"radiusM":     bounds.radiusM,
-		"maxRowCount": maxRowCount,
+		"isMatch":       matchAll(bounds.indexCondition, attempt.condition, matchHardFilters(request)),
+		"score":         buildScore(request),
+		"radiusM":       bounds.radiusM,
+		"maxRowCount":   maxRowCount,
 	}
 }
 

@@ -61,7 +61,7 @@ func findRows(db *gorm.DB, request request) ([]resultRow, error) {
 
 func runAttempt(db *gorm.DB, request request, attempt attempt) ([]resultRow, error) {
 	if !attempt.isBroad {
-		return queryBestRows(db, request, attempt, scanBounds{radiusM: request.radiusM})
+		return queryBestRows(db, request, attempt, newCircleBounds(request, request.radiusM))
 	}
 	bounds, err := findScanBounds(db, request, attempt)
 	if err != nil {

@@ -21,13 +21,11 @@ const (
 	poorPriceFit = 0.3
 )
 
-var scoredRating = gorm.Expr("coalesce(rating, ?)", bindFloat(defaultRating))
-
 // buildBaseScore returns the score of a place without its proximity term.
 func buildBaseScore(request request) clause.Expr {
 	return buildSum(
 		gorm.Expr("? * ?", bindFloat(relevanceWeight), buildRelevance(request.subject.Requirements)),
-		gorm.Expr("? * ?", bindFloat(ratingWeight/maxRating), scoredRating),
+		gorm.Expr("? * coalesce(rating, ?)", bindFloat(ratingWeight/maxRating), bindFloat(defaultRating)),
 		gorm.Expr("? * ?", bindFloat(priceFitWeight), buildPriceFit(request.MaxPriceLevel)),
 	)
 }
