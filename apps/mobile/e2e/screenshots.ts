@@ -3,7 +3,8 @@ import type { PermissionName } from '../src/services/types';
 import { test } from './screenshots.fixture';
 
 const RAMEN_REQUEST = 'good ramen nearby that’s open now';
-const SPARSE_POSITION = { lat: 30.3095, lng: -104.0206 };
+/** About 7 km from the sample's small town, so that the default radius doubles. */
+const SPARSE_POSITION = { lat: 30.37, lng: -104.0206 };
 const UNCOVERED_POSITION = { lat: 46.8772, lng: -96.7898 };
 const GO_LABEL = /^Go$/;
 
@@ -145,7 +146,7 @@ test.describe('after first launch', () => {
   test('a sparse area', async ({ phone, captureScreen }) => {
     await phone.setState({ position: SPARSE_POSITION });
     await phone.typeRequest('tacos');
-    await captureScreen('results-sparse-area', GO_LABEL);
+    await captureScreen('results-doubled-radius', 'Few matches');
   });
 
   test('an area without data', async ({ phone, captureScreen }) => {

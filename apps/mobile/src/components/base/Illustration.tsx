@@ -14,7 +14,8 @@ interface IllustrationProps {
 
 export const Illustration = memo(function IllustrationView({ source, size }: IllustrationProps) {
   // Two copies of an illustration must not share the ids of their gradients.
-  const body = source.body.replace(/ id="|url\(#|href="#/g, `$&${useId()}`);
+  const idPrefix = useId();
+  const body = source.body.replace(/ id="|url\(#|href="#/g, `$&${idPrefix}`);
   return (
     <View aria-hidden>
       <SvgXml xml={`<svg viewBox="0 0 128 128">${body}</svg>`} width={size} height={size} />

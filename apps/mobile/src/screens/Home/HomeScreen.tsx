@@ -68,6 +68,6 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  recent: { marginTop: 'auto' },
+  recent: { flexGrow: 0.5, justifyContent: 'flex-end' },
   hidden: { pointerEvents: 'none', opacity: 0 },
 });

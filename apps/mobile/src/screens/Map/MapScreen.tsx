@@ -1,9 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { Sheet } from '../../components/base/Sheet';
 import { createMarkers } from '../../components/map/markers';
 import { ResultSummary } from '../../components/place/ResultSummary';
-import { SearchStatus } from '../../components/search/SearchStatus';
 import { useDockInset, VoiceDock } from '../../components/voice/VoiceDock';
 import { useDisplayedSession } from '../../hooks/useDisplayedSession';
 import { useOrigin } from '../../hooks/useOrigin';
@@ -11,9 +10,10 @@ import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import type { RankedResult } from '../../search/types';
 import type { MapViewHandle } from '../../services/mapTypes';
-import { createStylesHook, MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from '../../theme';
+import { createStylesHook, MIN_TOUCH_SIZE, SPACING, useTheme } from '../../theme';
 import { MapControls } from './MapControls';
 import { MapHeader } from './MapHeader';
+import { MapStatus } from './MapStatus';
 import { MapUnavailable } from './MapUnavailable';
 import { useTileStatus } from './useTileStatus';
 
@@ -74,14 +74,7 @@ export function MapScreen() {
             <MapControls {...selection} onRecenterPress={() => mapRef.current?.fitMarkers()} />
           )}
         </View>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          onLayout={event => setStatusHeight(event.nativeEvent.layout.height)}
-          style={styles.status}
-        >
-          {hasStatus && <SearchStatus outcome={session} layout="compact" />}
-        </ScrollView>
+        {hasStatus && <MapStatus outcome={session} onHeightChange={setStatusHeight} />}
       </KeyboardAvoidingView>
       {selectedResult && (
         <Sheet onClose={closeSheet} onHeightChange={setSheetHeight}>
@@ -95,16 +88,9 @@ export function MapScreen() {
   );
 }
 
-const useStyles = createStylesHook(({ colors, shadows }) => ({
+const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   overlay: { pointerEvents: 'box-none', flex: 1 },
   mapArea: { pointerEvents: 'box-none', flex: 1, justifyContent: 'flex-end' },
-
-  status: {
-    flexGrow: 0,
-    marginHorizontal: SPACING.lg,
-    borderRadius: RADIUS.card,
-    boxShadow: shadows.floating,
-  },
   sheetContent: { paddingHorizontal: SPACING.xs },
 }));

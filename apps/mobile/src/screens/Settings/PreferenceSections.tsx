@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { Icon } from '../../components/base/Icon';
 import { faCircleCheck } from '../../components/base/icons';
 import { SegmentedControl, type Segment } from '../../components/base/SegmentedControl';
@@ -64,6 +64,7 @@ export function SearchSection() {
           onValueChange={isReadAloudEnabled => updateSettings({ isReadAloudEnabled })}
           trackColor={{ false: colors.disabled, true: colors.successFill }}
           thumbColor={colors.onFill}
+          style={styles.switch}
         />
       </SettingRow>
     </Section>
@@ -85,3 +86,8 @@ export function AppearanceSection() {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS the switch aligns itself to the top by default.
+  switch: { alignSelf: 'center' },
+});

@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { AppText } from '../../components/base/AppText';
 import { useSettings, useStores } from '../../hooks/useStores';
 import { formatRadius, formatSpokenDistance } from '../../search/formatting';
@@ -8,42 +9,64 @@ import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '../../search/radius';
 import { MIN_TOUCH_SIZE, SPACING, useTheme } from '../../theme';
 import { SettingRow } from './Section';
 
+const LABEL = 'Search radius';
+
 export function RadiusSlider() {
   const { colors } = useTheme();
   const { updateSettings } = useStores().settings;
-  const radiusKm = useSettings(settings => settings.radiusKm);
-  // The slider is uncontrolled: a new `value` during a drag would move the thumb.
-  const [initialRadiusKm] = useState(radiusKm);
+  const savedRadiusKm = useSettings(settings => settings.radiusKm);
+  const [displayedRadiusKm, setDisplayedRadiusKm] = useState(savedRadiusKm);
+
+  function saveRadius(value: number): void {
+    const radiusKm = clamp(Math.round(value), MIN_RADIUS_KM, MAX_RADIUS_KM);
+    setDisplayedRadiusKm(radiusKm);
+    updateSettings({ radiusKm });
+  }
+
+  function stepRadius({ nativeEvent }: AccessibilityActionEvent): void {
+    saveRadius(savedRadiusKm + (nativeEvent.actionName === 'increment' ? 1 : -1));
+  }
+
+  // The row is the accessible element, because the native slider reads its value as a percentage.
   return (
-    <View>
-      <SettingRow label="Search radius">
-        <AppText variant="calloutStrong">
-          {formatRadius(radiusKm, 'km')}
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={LABEL}
+      aria-valuetext={formatSpokenDistance(savedRadiusKm * 1000, 'km')}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={stepRadius}
+    >
+      <SettingRow label={LABEL}>
+        <View style={styles.values}>
+          <AppText variant="calloutStrong">{formatRadius(displayedRadiusKm, 'km')}</AppText>
           <AppText variant="callout" color="secondaryLabel">
-            {'  '}
-            {formatRadius(radiusKm, 'mi')}
+            {formatRadius(displayedRadiusKm, 'mi')}
           </AppText>
-        </AppText>
+        </View>
       </SettingRow>
-      <Slider
-        accessibilityLabel="Search radius"
-        accessibilityValue={{ text: formatSpokenDistance(radiusKm * 1000, 'km') }}
-        minimumValue={MIN_RADIUS_KM}
-        maximumValue={MAX_RADIUS_KM}
-        step={1}
-        tapToSeek
-        value={initialRadiusKm}
-        // A screen reader changes the value without ending a drag, so every step is saved.
-        onValueChange={value => updateSettings({ radiusKm: Math.round(value) })}
-        minimumTrackTintColor={colors.accentFill}
-        maximumTrackTintColor={colors.disabled}
-        thumbTintColor={colors.accentFill}
-        style={styles.slider}
-      />
+      <View aria-hidden style={styles.track}>
+        <Slider
+          testID="radius-slider"
+          minimumValue={MIN_RADIUS_KM}
+          maximumValue={MAX_RADIUS_KM}
+          step={1}
+          tapToSeek
+          value={savedRadiusKm}
+          onValueChange={setDisplayedRadiusKm}
+          onSlidingComplete={saveRadius}
+          minimumTrackTintColor={colors.accentFill}
+          maximumTrackTintColor={colors.disabled}
+          thumbTintColor={colors.accentFill}
+          style={styles.slider}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  slider: { height: MIN_TOUCH_SIZE, marginHorizontal: SPACING.lg, marginTop: -SPACING.md },
+  values: { flexDirection: 'row', gap: SPACING.sm },
+  track: { marginHorizontal: SPACING.lg, marginTop: -SPACING.md },
+  slider: { height: MIN_TOUCH_SIZE },
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildHistoryEntry } from '../../../test/builders';
-import { advanceApp, pressControl, renderApp, sayPhrase } from '../../../test/renderApp';
+import { pressControl, renderApp, sayPhrase } from '../../../test/renderApp';
 import { THEMES } from '../../theme';
 
 async function renderSettings() {
@@ -8,11 +8,6 @@ async function renderSettings() {
   const services = await renderApp({ history });
   await pressControl('Settings');
   return services;
-}
-
-async function changeValue(label: string, value: number | boolean): Promise<void> {
-  fireEvent(screen.getByLabelText(label), 'valueChange', value);
-  await advanceApp();
 }
 
 const queryHistoryRows = () => screen.queryAllByRole('button', { name: /^Search again/ });
@@ -39,16 +34,25 @@ test('the distance unit applies to the cards', async () => {
 test('the radius applies to the next search', async () => {
   const { api } = await renderSettings();
 
-  await changeValue('Search radius', 12);
+  fireEvent(screen.getByTestId('radius-slider', { hidden: true }), 'slidingComplete', 12);
 
   await pressControl('Search again for ramen');
   expect(api.searchPlaces.mock.lastCall?.[0].radiusKm).toBe(12);
 });
 
+test('a screen reader changes the radius in steps of 1 km', async () => {
+  await renderSettings();
+  const slider = screen.getByRole('adjustable', { name: 'Search radius' });
+
+  fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+  expect(slider).toHaveAccessibilityValue({ text: '4 kilometers' });
+});
+
 test('turning off "Read results aloud" makes a spoken search silent', async () => {
   const services = await renderSettings();
 
-  await changeValue('Read results aloud', false);
+  fireEvent(screen.getByLabelText('Read results aloud'), 'valueChange', false);
 
   await pressControl('Back');
   await sayPhrase(services, 'ramen');
