@@ -478,8 +478,8 @@ components:
           type: boolean
         hasKnownTerms:
           description: >-
-            True when the transcript names a known food or a filter. False when it has only unknown
-            words, which may be a restaurant name or background speech.
+            True when the transcript is a request with a known food or filter. False for unknown words
+            alone, which may be a restaurant name, and for unrelated speech that only mentions such a word.
           type: boolean
 
     Place:

@@ -35,8 +35,8 @@ func (p *progressBar) showProgress(progress importer.Progress) {
 		return
 	}
 	p.shownProgress = progress
-	p.bar.Describe(fmt.Sprintf("%-12s", progress.Phase))
 	_ = p.bar.Set(progress.Percent)
+	p.bar.Describe(fmt.Sprintf("%-12s", progress.Phase))
 }
 
 // printLine writes line above the bar.

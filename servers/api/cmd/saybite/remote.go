@@ -1,6 +1,7 @@
 package main
 
 import (
+	"errors"
 	"fmt"
 
 	"github.com/spf13/cobra"
@@ -23,6 +24,9 @@ func (f *remoteFlags) registerFlags(command *cobra.Command) {
 
 // connectToServer asks for the password, and returns a client that has signed in.
 func (f *remoteFlags) connectToServer(command *cobra.Command) (*adminclient.Client, error) {
+	if f.serverURL == "" || f.email == "" {
+		return nil, errors.New("--server and --email must each have a value")
+	}
 	client, err := adminclient.New(f.serverURL)
 	if err != nil {
 		return nil, fmt.Errorf("--server: %w", err)

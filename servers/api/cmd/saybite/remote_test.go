@@ -121,7 +121,7 @@ func TestEmptyServerFlagDoesNotImportLocally(t *testing.T) {
 
 	_, err := executeCommand(t, "import", writeGuide(t, guideCSV), "--server", "", "--email", operatorEmail)
 
-	assert.ErrorContains(t, err, "--server: URL must start with https://")
+	assert.ErrorContains(t, err, "--server and --email must each have a value")
 }
 
 func TestInterruptedImportSaysThatTheJobContinues(t *testing.T) {

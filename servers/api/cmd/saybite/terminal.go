@@ -2,6 +2,7 @@ package main
 
 import (
 	"bufio"
+	"context"
 	"errors"
 	"fmt"
 	"os"
@@ -64,6 +65,6 @@ func promptForPassword(command *cobra.Command, descriptor int, prompt string) (s
 		return string(password), err
 	case <-command.Context().Done():
 		// Ctrl-C does not interrupt ReadPassword, which has turned off the terminal's echo.
-		return "", errors.Join(command.Context().Err(), term.Restore(descriptor, state))
+		return "", errors.Join(context.Cause(command.Context()), term.Restore(descriptor, state))
 	}
 }

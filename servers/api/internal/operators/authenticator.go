@@ -68,12 +68,12 @@ func (a *Authenticator) CreateToken(ctx context.Context, email, password string)
 	}).SignedString(a.secret)
 }
 
-// VerifyToken returns the email of the operator that token authenticates. It reads the account each
-// time, so that a removal or a new password takes effect at once.
-func (a *Authenticator) VerifyToken(ctx context.Context, token string) (string, error) {
+// VerifyToken returns the email of the operator that token authenticates, unless it has expired by
+// now. It reads the account each time, so that a removal or a new password takes effect at once.
+func (a *Authenticator) VerifyToken(ctx context.Context, token string, now time.Time) (string, error) {
 	var claims tokenClaims
 	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return a.secret, nil },
-		jwt.WithValidMethods([]string{signingMethod.Alg()}), jwt.WithExpirationRequired())
+		jwt.WithValidMethods([]string{signingMethod.Alg()}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(func() time.Time { return now }))
 	if err != nil {
 		return "", ErrInvalidToken
 	}

@@ -5,6 +5,7 @@ import (
 	"io"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/gin-gonic/gin"
 
@@ -17,7 +18,7 @@ const signInAttemptsPerMinute = 10
 // Authenticator issues and verifies the tokens of operators.
 type Authenticator interface {
 	CreateToken(ctx context.Context, email, password string) (token string, err error)
-	VerifyToken(ctx context.Context, token string) (email string, err error)
+	VerifyToken(ctx context.Context, token string, now time.Time) (email string, err error)
 }
 
 // JobService manages background imports.
@@ -60,7 +61,7 @@ func registerAdminOperations(router gin.IRouter, services AdminServices, validat
 }
 
 func (h adminHandlers) requireOperator(c *gin.Context) {
-	email, err := h.verifyBearerToken(c)
+	email, err := h.verifyBearerToken(c, time.Now())
 	if err != nil {
 		abortWithHandlerError(c, err)
 		return
@@ -68,10 +69,10 @@ func (h adminHandlers) requireOperator(c *gin.Context) {
 	c.Set(operatorEmailKey{}, email)
 }
 
-func (h adminHandlers) verifyBearerToken(c *gin.Context) (string, error) {
+func (h adminHandlers) verifyBearerToken(c *gin.Context, now time.Time) (string, error) {
 	ctx, cancel := withDatabaseTimeout(c)
 	defer cancel()
-	return h.services.Authenticator.VerifyToken(ctx, getBearerToken(c))
+	return h.services.Authenticator.VerifyToken(ctx, getBearerToken(c), now)
 }
 
 func getBearerToken(c *gin.Context) string {

@@ -67,7 +67,7 @@ func (h adminHandlers) waitForChange(c *gin.Context, previous adminapi.Job, disc
 			return adminapi.Job{}, net.ErrClosed
 		case <-time.After(jobPollInterval):
 		}
-		if _, err := h.verifyBearerToken(c); err != nil {
+		if _, err := h.verifyBearerToken(c, time.Now()); err != nil {
 			return adminapi.Job{}, err
 		}
 		if job, err := h.getJob(c, previous.ID); err != nil || job.Sequence > previous.Sequence {

@@ -1,6 +1,8 @@
 package routes
 
 import (
+	"cmp"
+	"errors"
 	"io"
 	"net/http"
 	"strings"
@@ -10,13 +12,14 @@ import (
 
 	"saybite/internal/adminapi"
 	"saybite/internal/importer"
+	"saybite/internal/jobs"
 )
 
 // uploadIdleTimeout replaces the server's timeouts, which limit the duration of a whole request.
 const uploadIdleTimeout = time.Minute
 
 func (h adminHandlers) CreateJob(c *gin.Context, params adminapi.CreateJobParams) {
-	body, err := openUploadBody(c, h.services.MaxUploadBytes)
+	body, err := h.openUploadBody(c)
 	if err != nil {
 		abortWithHandlerError(c, err)
 		return
@@ -28,26 +31,51 @@ func (h adminHandlers) CreateJob(c *gin.Context, params adminapi.CreateJobParams
 	}
 	job, err := h.services.Jobs.CreateJob(c.Request.Context(), c.GetString(operatorEmailKey{}), options, body)
 	sendResult(c, http.StatusAccepted, job, err)
-}
-
-// openUploadBody returns a stream of up to maxBytes, which can take any time while data keeps arriving.
-func openUploadBody(c *gin.Context, maxBytes int64) (io.Reader, error) {
-	if c.Request.ContentLength > maxBytes {
-		return nil, &http.MaxBytesError{Limit: maxBytes}
+	if errors.Is(err, jobs.ErrStorageUnavailable) {
+		body.discardRemainder()
 	}
-	controller := http.NewResponseController(c.Writer)
-	body := idleTimeoutReader{source: http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes), controller: controller}
-	return body, controller.SetWriteDeadline(time.Time{})
 }
 
-type idleTimeoutReader struct {
+func (h adminHandlers) openUploadBody(c *gin.Context) (uploadBody, error) {
+	maxBytes, startTime := h.services.MaxUploadBytes, time.Now()
+	if c.Request.ContentLength > maxBytes {
+		return uploadBody{}, &http.MaxBytesError{Limit: maxBytes}
+	}
+	body := uploadBody{
+		source:     http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes),
+		controller: http.NewResponseController(c.Writer),
+		// The token may expire during the upload, but must not have been revoked.
+		verifyCompletion: func() error {
+			_, err := h.verifyBearerToken(c, startTime)
+			return err
+		},
+	}
+	return body, body.controller.SetWriteDeadline(time.Time{})
+}
+
+// uploadBody is a request body that can take any time, as long as data keeps arriving.
+type uploadBody struct {
 	source     io.Reader
 	controller *http.ResponseController
+	// verifyCompletion runs at the end of source. Its error replaces io.EOF.
+	verifyCompletion func() error
 }
 
-func (r idleTimeoutReader) Read(buffer []byte) (int, error) {
-	if err := r.controller.SetReadDeadline(time.Now().Add(uploadIdleTimeout)); err != nil {
+func (b uploadBody) Read(buffer []byte) (int, error) {
+	if err := b.controller.SetReadDeadline(time.Now().Add(uploadIdleTimeout)); err != nil {
 		return 0, err
 	}
-	return r.source.Read(buffer)
+	count, err := b.source.Read(buffer)
+	if errors.Is(err, io.EOF) {
+		err = cmp.Or(b.verifyCompletion(), err)
+	}
+	return count, err
+}
+
+// discardRemainder flushes the response, and reads until the client stops sending. Closing with
+// unread data would reset the connection, and the client would lose the response.
+func (b uploadBody) discardRemainder() {
+	if errors.Join(b.controller.EnableFullDuplex(), b.controller.Flush()) == nil {
+		_, _ = io.Copy(io.Discard, b)
+	}
 }

@@ -37,15 +37,18 @@ var (
 	problemStorageUnavailable  = problemKind{http.StatusServiceUnavailable, "storage_unavailable"}
 )
 
-// problemKindByError lists the errors whose own text, without what they wrap, a client may receive.
-var problemKindByError = map[error]problemKind{
-	errIncompletePosition:           problemInvalidRequest,
-	operators.ErrInvalidCredentials: problemInvalidCredentials,
-	operators.ErrInvalidToken:       problemInvalidToken,
-	jobs.ErrIncompleteUpload:        problemInvalidRequest,
-	jobs.ErrNotFound:                problemNotFound,
-	jobs.ErrAlreadyEnded:            problemJobEnded,
-	jobs.ErrStorageUnavailable:      problemStorageUnavailable,
+// publicErrors lists the errors whose own text a client may receive. The first match applies.
+var publicErrors = []struct {
+	err  error
+	kind problemKind
+}{
+	{errIncompletePosition, problemInvalidRequest},
+	{operators.ErrInvalidCredentials, problemInvalidCredentials},
+	{operators.ErrInvalidToken, problemInvalidToken},
+	{jobs.ErrIncompleteUpload, problemInvalidRequest},
+	{jobs.ErrNotFound, problemNotFound},
+	{jobs.ErrAlreadyEnded, problemJobEnded},
+	{jobs.ErrStorageUnavailable, problemStorageUnavailable},
 }
 
 // abortWithProblem responds with RFC 9457 problem details, unless a response has already started.
@@ -87,9 +90,9 @@ func abortWithHandlerError(c *gin.Context, err error) {
 		abortWithRequestError(c, err)
 		return
 	}
-	for target, kind := range problemKindByError {
-		if errors.Is(err, target) {
-			abortWithProblem(c, kind, target.Error())
+	for _, public := range publicErrors {
+		if errors.Is(err, public.err) {
+			abortWithProblem(c, public.kind, public.err.Error())
 			return
 		}
 	}
