@@ -12,18 +12,10 @@ import (
 )
 
 func newDatasetsCommand() *cobra.Command {
-	command := &cobra.Command{
-		Use:   "datasets",
-		Short: "List and remove imported datasets",
-		// Without these two, an unknown subcommand exits with status 0.
-		Args: cobra.NoArgs,
-		RunE: func(command *cobra.Command, _ []string) error { return command.Help() },
-	}
-	command.AddCommand(
+	return newCommandGroup("datasets", "List and remove imported datasets",
 		&cobra.Command{Use: "list", Short: "List the imported datasets", Args: cobra.NoArgs, RunE: runListDatasets},
 		&cobra.Command{Use: "remove NAME", Short: "Remove a dataset and its restaurants", Args: cobra.ExactArgs(1), RunE: runRemoveDataset},
 	)
-	return command
 }
 
 func runListDatasets(command *cobra.Command, _ []string) error {
