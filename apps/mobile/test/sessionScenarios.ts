@@ -14,6 +14,8 @@ const CUISINES = ['ramen', 'tacos', 'georgian'];
 const OTHER_PHRASES = [
   'cheaper',
   'open number two',
+  'tell me about number one',
+  'Kumo',
   'something else',
   'repeat',
   'yes',

@@ -62,7 +62,21 @@ export async function runWithTimeout<Value>(
   }
 }
 
-export interface Timer {
+/** Like `runWithTimeout`, but gives null after a failure. Rejects only when `signal` aborts. */
+export async function tryWithTimeout<Value>(
+  timeoutMs: number,
+  signal: AbortSignal,
+  operation: (signal: AbortSignal) => Promise<Value>,
+): Promise<Value | null> {
+  try {
+    return await runWithTimeout(timeoutMs, signal, operation);
+  } catch {
+    throwIfAborted(signal);
+    return null;
+  }
+}
+
+interface Timer {
   /** Replaces the pending callback, if there is one. */
   start(delayMs: number, callback: () => void): void;
   cancel(): void;

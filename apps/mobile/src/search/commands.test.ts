@@ -1,8 +1,8 @@
 import { buildIntent, buildResults } from '../../test/builders';
 import {
-  findPossibleChoice,
   getIntentCommand,
   parseCommand,
+  parsePossibleChoice,
   type CommandContext,
 } from './commands';
 
@@ -13,7 +13,13 @@ const RESULTS = buildResults(
 );
 
 function buildContext(overrides: Partial<CommandContext> = {}): CommandContext {
-  return { results: RESULTS, offeredCommand: null, isSpoken: true, ...overrides };
+  return {
+    source: 'answer',
+    results: RESULTS,
+    areResultsExpired: false,
+    offeredCommand: null,
+    ...overrides,
+  };
 }
 
 function expectCommand(transcript: string, action: string, rank: number, context = buildContext()) {
@@ -32,6 +38,11 @@ describe('choosing a result', () => {
     ['number two sounds good', 2],
     ['the second 1', 2],
     ['two', 2],
+    ['let’s go with two', 2],
+    ['number two it is', 2],
+    ['give me number three', 3],
+    ['take me to number 2 now', 2],
+    ['how do I get to the first one', 1],
     ['the second place', 2],
     ['option number one', 1],
     ['number one, no wait, number two', 2],
@@ -58,6 +69,7 @@ describe('choosing a result', () => {
     ['the cheapest', 3],
     ['go with the highest-rated one', 3],
     ['the last one', 3],
+    ['the middle one', 2],
   ])('by property: "%s"', (transcript, rank) => {
     expectCommand(transcript, 'directions', rank);
   });
@@ -67,7 +79,7 @@ describe('choosing a result', () => {
     ['Ramen 10', 1],
     ['directions to Kumo', 2],
     ['let’s go to the izakaya', 3],
-    ['cumo noodle bar', 2],
+    ['take me to cumo noodle bar', 2],
   ])('by name: "%s"', (transcript, rank) => {
     expectCommand(transcript, 'directions', rank);
   });
@@ -94,17 +106,72 @@ describe('choosing a result', () => {
   });
 
   test('a typed name is a search', () => {
-    expect(parseCommand('Ramen Ten', buildContext({ isSpoken: false }))).toBeNull();
+    expect(parseCommand('Ramen Ten', buildContext({ source: 'keyboard' }))).toBeNull();
   });
 
-  test('part of a name without a verb is only a possible choice', () => {
-    expect(parseCommand('let’s do Kumo', buildContext())).toBeNull();
-    expect(findPossibleChoice('let’s do Kumo', buildContext())).toBe(RESULTS[1]);
+  test.each(['Ramen Ten', 'take me to Kumo'])(
+    '"%s" is a search once the results expire',
+    transcript => {
+      expect(parseCommand(transcript, buildContext({ areResultsExpired: true }))).toBeNull();
+    },
+  );
+
+  test.each([
+    ['open Sunday', 'Sunday Roast'],
+    ['closer', 'Clover'],
+    ['burritos', 'Zurrito'],
+    ['take me to lunch', 'Lunch Box'],
+    ['what about tacos', 'Kumo Tacos'],
+  ])('the request "%s" does not choose %s', (transcript, name) => {
+    const results = buildResults({ name }, { name: 'Hachi' });
+    expect(parseCommand(transcript, buildContext({ results }))).toBeNull();
+  });
+});
+
+describe('a doubtful choice needs confirmation', () => {
+  test.each(['just one', 'can I have two please', 'I think it’s actually three'])(
+    '"%s"',
+    transcript => {
+      expect(parseCommand(transcript, buildContext())?.action).toBe('confirm');
+    },
+  );
+
+  test('part of a name without the verb of a command', () => {
+    expect(parsePossibleChoice('let’s do Kumo', buildContext())).toEqual({
+      action: 'confirm',
+      result: RESULTS[1],
+    });
   });
 
-  test('the server’s open command chooses by index', () => {
+  test('a command that only the server found', () => {
     const intent = buildIntent({ command: 'open', commandIndex: 3 });
-    expect(getIntentCommand(intent, buildContext())).toMatchObject({ result: { rank: 3 } });
+    expect(getIntentCommand(intent, buildContext())).toEqual({
+      action: 'confirm',
+      result: RESULTS[2],
+    });
+  });
+});
+
+describe('after an offer of directions', () => {
+  const offeredCommand = parseCommand('number two', buildContext());
+
+  test.each([
+    ['call them', 'call'],
+    ['is it still open', 'details'],
+    ['yes, take me there', 'directions'],
+  ])('"%s" refers to that result', (transcript, action) => {
+    expectCommand(transcript, action, 2, buildContext({ offeredCommand }));
+  });
+
+  test.each(['phone', 'ring', 'open up', 'take me to', 'go', 'please', 'I said sorry, okay'])(
+    '"%s" is not a command',
+    transcript => {
+      expect(parseCommand(transcript, buildContext({ offeredCommand }))).toBeNull();
+    },
+  );
+
+  test('"okay" after a tap does not accept it', () => {
+    expect(parseCommand('okay', buildContext({ offeredCommand, source: 'voice' }))).toBeNull();
   });
 });
 
@@ -140,6 +207,14 @@ describe('other commands', () => {
     ['tell me more about Kumo', 'details', 2],
     ['show me the third one', 'details', 3],
     ['what about number three', 'details', 3],
+    ['and number two?', 'details', 2],
+    ['is number one open', 'details', 1],
+    ['how far is Kumo', 'details', 2],
+    ['when does the third one close', 'details', 3],
+    ['does number two have a patio', 'details', 2],
+    ['which is the cheapest', 'details', 3],
+    ['tell me about number one, I mean number two', 'details', 2],
+    ['call number one, no wait, number two', 'call', 2],
     ['call number one', 'call', 1],
     ['can you call the closest one', 'call', 2],
   ])('"%s" is %s', (transcript, action, rank) => {
@@ -153,31 +228,32 @@ describe('other commands', () => {
     ['back to the results', 'show_list'],
     ['repeat', 'repeat'],
     ['could you say that again', 'repeat'],
+    ['repeat the options', 'read_results'],
     ['something else', 'more'],
+    ['what else do you have', 'more'],
+    ['any others', 'more'],
     ['show me more options', 'more'],
     ['none of those', 'more'],
     ['widen search', 'widen'],
     ['look farther out', 'widen'],
+    ['further away', 'widen'],
     ['try again', 'retry'],
     ['never mind', 'cancel'],
     ['find sushi, uh, never mind', 'cancel'],
     ['no thanks', 'cancel'],
+    ['don’t open number one', 'cancel'],
+    ['open number one, no wait', 'cancel'],
   ])('"%s" is %s', (transcript, action) => {
     expect(parseCommand(transcript, buildContext())).toEqual({ action });
   });
 
-  test.each(['yes', 'yeah, sure', 'yes please', 'let’s go'])(
+  test.each(['yes', 'yeah, sure', 'yes please', 'yes, go', 'okay, go ahead', 'let’s go'])(
     '"%s" accepts an offer',
     transcript => {
       const context = buildContext({ offeredCommand: { action: 'widen' } });
       expect(parseCommand(transcript, context)).toEqual({ action: 'widen' });
     },
   );
-
-  test('a pronoun refers to the result on offer', () => {
-    const offeredCommand = parseCommand('number two', buildContext());
-    expectCommand('call them', 'call', 2, buildContext({ offeredCommand }));
-  });
 });
 
 test.each([
@@ -203,6 +279,13 @@ test.each([
   'not the first one',
   'sushi, no wait, tacos',
   'more tacos',
+  'let’s do Kumo',
+  'pizza with no wait',
+  'what’s open now',
+  'are they open',
+  'what about tacos',
+  'where’s the closest open restaurant',
+  'what’s the best cheap sushi',
   'constructor',
 ])('"%s" is not a command', transcript => {
   expect(parseCommand(transcript, buildContext())).toBeNull();

@@ -84,6 +84,13 @@ export function splitAddress(address: string): { street: string; locality: strin
   return { street, locality: localityParts.join(', ') };
 }
 
+/** Without a house number, the first part of an address may be a city, so it does not count. */
+export function getStreetName(address: string): string | null {
+  const { street } = splitAddress(address);
+  const name = street.replace(/^\d+[a-z]?(-\d+)? /i, '');
+  return name === street ? null : name;
+}
+
 export function formatHistoryTime(createdAt: string, now: Date): string {
   const date = new Date(createdAt);
   const minuteCount = differenceInMinutes(now, date);

@@ -70,6 +70,14 @@ describe('notes', () => {
     expect(getNotes(buildSearch({ intent }))).toEqual(['Couldn’t check: romantic, on my way']);
   });
 
+  test.each([
+    ['Kumo Tacos', []],
+    ['Casa Verde', ['Couldn’t check: kumo']],
+  ])('state an unknown word of a name only when no result has it: %s', (name, expectedNotes) => {
+    const intent = buildIntent({ keywords: ['kumo tacos'], unsupportedTerms: ['kumo'] });
+    expect(getNotes(buildSearch({ intent }), { name })).toEqual(expectedNotes);
+  });
+
   test('state an unknown location', () => {
     expect(getNotes(buildSearch({ unknownLocation: 'atlantis' }))).toEqual([
       'Couldn’t find “atlantis”, so we looked near you',

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { Intent } from '../services/apiTypes';
 import { formatClockTime, formatPriceLevel, formatRadius } from './formatting';
 import { AMENITY_LABELS, DIET_LABELS, formatType } from './labels';
-import { capitalizeFirstLetter, compactTexts } from './text';
+import { capitalizeFirstLetter, compactTexts, normalizeText } from './text';
 import type { CompletedSearch, DisplayFormat, RankedResult, SearchRequest } from './types';
 import { describeSharedCriteria } from './unmetCriteria';
 
@@ -58,12 +58,22 @@ export function getSearchNotes(
 /** Returns the parts of the request that no result answers. The spoken reply has them too. */
 export function getSearchCaveats(search: CompletedSearch, results: RankedResult[]): string[] {
   const { unknownLocation, origin, intent } = search;
+  const uncheckedTerms = intent.unsupportedTerms.filter(
+    term => !isMatchedNamePart(term, intent, results),
+  );
   return compactTexts([
     unknownLocation !== null &&
       `Couldn’t find “${unknownLocation}”, so we looked near ${origin.name ?? 'you'}`,
-    intent.unsupportedTerms.length > 0 && `Couldn’t check: ${intent.unsupportedTerms.join(', ')}`,
+    uncheckedTerms.length > 0 && `Couldn’t check: ${uncheckedTerms.join(', ')}`,
     ...describeSharedCriteria(results.map(result => result.place)),
   ]);
+}
+
+/** The server cannot tell "Dunkin donuts" from "Somerville tacos" until a name has matched. */
+function isMatchedNamePart(term: string, { keywords }: Intent, results: RankedResult[]): boolean {
+  const joinWords = (text: string) => normalizeText(text).replaceAll(' ', '');
+  const includesTerm = (text: string) => joinWords(text).includes(joinWords(term));
+  return keywords.some(includesTerm) && results.some(({ place }) => includesTerm(place.name));
 }
 
 function formatTitle({ intent: { cuisine, keywords }, isFallback }: SearchRequest): string {

@@ -1,13 +1,15 @@
 import uuid from 'react-native-uuid';
 import type { ApiClient, Intent, InterpretRequest, Place } from '../services/apiTypes';
-import { runWithTimeout, throwIfAborted } from './cancellation';
+import { tryWithTimeout } from './cancellation';
 import { compactTexts } from './text';
-import type { SearchRequest } from './types';
+import type { RankedResult, SearchRequest } from './types';
 
 /** The server's limit on a transcript and on the search text. */
 export const MAX_TRANSCRIPT_LENGTH = 500;
 
 const INTERPRETATION_TIMEOUT_MS = 6000;
+
+const PRICE_COMPARISON = /\b(?:cheaper|more affordable|(?:less|too) (?:expensive|pricey))\b/i;
 
 export const UNFILTERED_INTENT: Intent = {
   command: 'search',
@@ -59,6 +61,24 @@ export async function interpretTranscript(
   };
 }
 
+/**
+ * The server resolves "cheaper" against the previous budget, and does not know the prices of
+ * `results`. Their highest price becomes that budget, so that the same places do not return.
+ */
+export function applyDisplayedPrices(
+  previous: SearchRequest,
+  results: RankedResult[],
+  transcript: string,
+): SearchRequest {
+  const priceLevels = results.flatMap(({ place }) => place.priceLevel ?? []);
+  if (priceLevels.length === 0 || !PRICE_COMPARISON.test(transcript)) {
+    return previous;
+  }
+  const budget = previous.intent.maxPriceLevel ?? Infinity;
+  const maxPriceLevel = Math.min(budget, Math.max(...priceLevels));
+  return { ...previous, intent: { ...previous.intent, minPriceLevel: null, maxPriceLevel } };
+}
+
 /** Returns the relevance by place id, which is empty when the server cannot provide it. */
 export async function fetchRelevance(
   api: ApiClient,
@@ -95,14 +115,8 @@ function mergeFollowUp(previous: SearchRequest, followUp: SearchRequest): Search
   };
 }
 
-/** Returns null after a timeout or a refusal. */
-async function requestInterpretation(api: ApiClient, body: InterpretRequest, signal: AbortSignal) {
-  try {
-    return await runWithTimeout(INTERPRETATION_TIMEOUT_MS, signal, requestSignal =>
-      api.interpretTranscript(body, requestSignal),
-    );
-  } catch {
-    throwIfAborted(signal);
-    return null;
-  }
+function requestInterpretation(api: ApiClient, body: InterpretRequest, signal: AbortSignal) {
+  return tryWithTimeout(INTERPRETATION_TIMEOUT_MS, signal, requestSignal =>
+    api.interpretTranscript(body, requestSignal),
+  );
 }

@@ -89,11 +89,16 @@ export function getPlaceCategory(place: Place): string {
   return capitalizeFirstLetter(formatType(getSpecificTypes(place)[0] ?? 'restaurant'));
 }
 
-/** Returns the cuisines, diets and amenities of `place`. */
-export function getPlaceTags(place: Place): string[] {
-  return compactTexts([
-    ...getSpecificTypes(place).map(formatType),
+/** Returns the diets and amenities that the record of `place` confirms. */
+export function getPlaceFeatures(place: Place): string[] {
+  return [
     ...place.dietary.map(formatDietOptions),
     ...place.amenities.map(amenity => AMENITY_LABELS[amenity]),
-  ]).map(capitalizeFirstLetter);
+  ];
+}
+
+/** Returns the cuisines, diets and amenities of `place`. */
+export function getPlaceTags(place: Place): string[] {
+  const tags = [...getSpecificTypes(place).map(formatType), ...getPlaceFeatures(place)];
+  return compactTexts(tags).map(capitalizeFirstLetter);
 }

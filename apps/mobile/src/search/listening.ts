@@ -20,7 +20,7 @@ export interface RecordingCallbacks {
   onStop(): void;
 }
 
-export interface RecordingOptions extends RecordingCallbacks {
+interface RecordingOptions extends RecordingCallbacks {
   /** Discards the utterance. */
   signal: AbortSignal;
   /** Ends listening early and keeps the utterance. */
@@ -38,7 +38,12 @@ export async function recordUtterance(
   const recording = startRecording(transcriber, callbacks);
   stopSignal.addEventListener('abort', recording.stopListening);
   signal.addEventListener('abort', recording.dispose);
-  return rejectOnAbort(recording.utterance, signal).finally(recording.dispose);
+  try {
+    return await rejectOnAbort(recording.utterance, signal);
+  } finally {
+    signal.removeEventListener('abort', recording.dispose);
+    recording.dispose();
+  }
 }
 
 /** Never rejects: a recognizer that failed to release reports its fault at the next start. */

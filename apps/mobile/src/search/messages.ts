@@ -11,13 +11,13 @@ import type {
 
 const NO_BREAK_SPACE = '\u00a0';
 
-export interface ErrorDescription {
+interface ErrorDescription {
   title: string;
   message: string;
   action: 'retry' | 'choose_location';
 }
 
-export interface EmptyDescription {
+interface EmptyDescription {
   title: string;
   message: string;
   canWiden: boolean;

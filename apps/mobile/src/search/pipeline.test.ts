@@ -134,6 +134,14 @@ describe('a spoken location', () => {
     expect(await searchRamen({ api }, { locationQuery })).toMatchObject({ search: { origin } });
   });
 
+  test('is reported as unknown when there is no other origin', async () => {
+    const outcome = await searchRamen(
+      { resolveOrigin: async () => ({ origin: null, errorKind: 'location_required' }) },
+      { locationQuery: 'atlantis' },
+    );
+    expect(outcome).toMatchObject({ errorKind: 'location_unknown' });
+  });
+
   test('needs no position of the device', async () => {
     const outcome = await searchRamen(
       { resolveOrigin: async () => ({ origin: null, errorKind: 'location_required' }) },

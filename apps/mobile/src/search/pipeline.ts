@@ -1,11 +1,11 @@
+import { ApiError, type ApiClient, type Intent, type PlaceQuery } from '../services/apiTypes';
 import {
-  ApiError,
-  type ApiClient,
-  type Coverage,
-  type Intent,
-  type PlaceQuery,
-} from '../services/apiTypes';
-import { rejectOnAbort, runWithTimeout, throwIfAborted, TimeoutError } from './cancellation';
+  rejectOnAbort,
+  runWithTimeout,
+  throwIfAborted,
+  TimeoutError,
+  tryWithTimeout,
+} from './cancellation';
 import { pickCoordinates } from './distance';
 import { findSpokenOrigin } from './geocoding';
 import { fetchRelevance, getSearchText } from './interpretation';
@@ -41,25 +41,23 @@ export async function runSearch(
   signal: AbortSignal,
 ): Promise<SearchOutcome> {
   const { locationQuery } = request.intent;
-  let located = await rejectOnAbort(resolveOrigin(), signal);
+  const current = await rejectOnAbort(resolveOrigin(), signal);
+  let { origin } = current;
   try {
-    const spokenOrigin = await findSpokenOrigin(api, locationQuery, located.origin, signal);
-    if (spokenOrigin !== null) {
-      located = { origin: spokenOrigin };
+    const spokenOrigin = await findSpokenOrigin(api, locationQuery, origin, signal);
+    const unknownLocation = spokenOrigin === null ? locationQuery : null;
+    origin = spokenOrigin ?? origin;
+    if (origin === null) {
+      const hasOriginError = unknownLocation === null && 'errorKind' in current;
+      const errorKind = hasOriginError ? current.errorKind : 'location_unknown';
+      return { status: 'error', errorKind, request, origin };
     }
-    if (located.origin === null) {
-      return { status: 'error', request, ...located };
-    }
-    const search = {
-      ...request,
-      origin: located.origin,
-      requestedRadiusKm: getRequestedRadiusKm(request, settingsRadiusKm),
-      unknownLocation: spokenOrigin === null ? locationQuery : null,
-    };
+    const requestedRadiusKm = getRequestedRadiusKm(request, settingsRadiusKm);
+    const search = { ...request, origin, requestedRadiusKm, unknownLocation };
     return await completeSearch(api, search, signal);
   } catch (error) {
     throwIfAborted(signal);
-    return { status: 'error', errorKind: getErrorKind(error), request, origin: located.origin };
+    return { status: 'error', errorKind: getErrorKind(error), request, origin };
   }
 }
 
@@ -89,7 +87,10 @@ async function completeSearch(
   );
   const search = { ...locatedSearch, searchedRadiusKm: radiusKm, completedAtMs: Date.now() };
   if (places.length === 0) {
-    return { status: 'empty', search, coverage: await fetchCoverage(api, origin, signal) };
+    const coverage = await tryWithTimeout(COVERAGE_TIMEOUT_MS, signal, requestSignal =>
+      api.getCoverage(pickCoordinates(origin), requestSignal),
+    );
+    return { status: 'empty', search, coverage };
   }
   const relevance = await fetchRelevance(api, search, places, signal);
   return createResultsPage(search, rankPlaces(places, { intent, origin, radiusKm, relevance }));
@@ -126,22 +127,6 @@ function buildPlaceQuery(intent: Intent, origin: Origin, radiusKm: number): Plac
     amenities: intent.amenities,
     excludedTerms: intent.excludedTerms,
   };
-}
-
-/** The Empty state can do without the coverage, so a failure gives null. */
-async function fetchCoverage(
-  api: ApiClient,
-  origin: Origin,
-  signal: AbortSignal,
-): Promise<Coverage | null> {
-  try {
-    return await runWithTimeout(COVERAGE_TIMEOUT_MS, signal, requestSignal =>
-      api.getCoverage(pickCoordinates(origin), requestSignal),
-    );
-  } catch {
-    throwIfAborted(signal);
-    return null;
-  }
 }
 
 function getErrorKind(error: unknown): SearchErrorKind {

@@ -4,7 +4,7 @@ import type { UrlLauncher } from '../services/types';
 import { compactTexts } from './text';
 import type { MapsApp } from './types';
 
-export type DirectionsTarget = MapsApp | 'browser';
+type DirectionsTarget = MapsApp | 'browser';
 
 /** Returns the maps apps of the platform, with its default first. */
 export function getMapsApps(): [MapsApp, ...MapsApp[]] {

@@ -84,6 +84,23 @@ test('a confirmed amenity comes before the comparison', () => {
   );
 });
 
+test('a confirmed amenity is stated once when only one result has it', () => {
+  const reasons = getReasons([{}, { amenities: ['wifi'], address: '12 Oak St' }], {
+    amenities: ['wifi'],
+  });
+  expect(reasons[1]).toBe('Wi-Fi, on Oak St');
+});
+
+test('a comparison of different foods names none of them', () => {
+  const reasons = getReasons([{ types: ['sushi'] }, { types: ['thai'] }], { cuisine: null });
+  expect(reasons[0]).toBe('Closest of the two');
+});
+
+test('the current hours are no reason for a request about another time', () => {
+  const reasons = getReasons([{}, { openNow: true }], { openAt: 'sunday 07:00' });
+  expect(reasons[1]).toBe('Ramen to the north');
+});
+
 test('unmet criteria replace the reason with a warning', () => {
   const unmetCriteria: PlaceOverrides['unmetCriteria'] = [
     { kind: 'amenity_unknown', amenity: 'drive_through' },

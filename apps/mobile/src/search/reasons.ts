@@ -1,6 +1,6 @@
 import type { Amenity, Intent, Place } from '../services/apiTypes';
 import { getCompassDirection } from './distance';
-import { splitAddress } from './formatting';
+import { getStreetName } from './formatting';
 import { getSearchText } from './interpretation';
 import { AMENITY_LABELS, formatDietOptions, formatType, getSpecificTypes } from './labels';
 import { capitalizeFirstLetter, compactTexts, normalizeText } from './text';
@@ -41,39 +41,53 @@ export function explainCandidates(
   });
 }
 
-/** Returns the reasons that are true of `candidate`, most telling first. */
+/** Returns the reasons that are true of `candidate`, most informative first. */
 function listReasons(
   candidate: Candidate,
   others: Candidate[],
   { intent, origin }: CompletedSearch,
 ): string[] {
   const { place } = candidate;
-  const category = formatType(getMatchedType(place, intent));
   const confirmations = getConfirmations(place, intent);
-  if (others.length === 0 && confirmations.length > 0) {
-    return [joinFacts(confirmations)];
+  const [confirmation] = confirmations;
+  if (confirmation && others.length === 0) {
+    return [confirmations.join(', ')];
   }
   const superlative = others.length > 0 && findSuperlative(candidate, others, intent);
-  if (superlative && confirmations.length === 0) {
-    const scope = others.length === 1 ? 'of the two' : 'of the three';
-    const reason = `${superlative} ${category} ${scope}`;
-    const includesCategory = reason.length <= MAX_LINE_LENGTH && !category.endsWith('s');
-    return [includesCategory ? reason : `${superlative} ${scope}`];
+  if (superlative && !confirmation) {
+    return [formatComparison(superlative, [candidate, ...others], intent)];
   }
-  const otherTraits = others.flatMap(other => getTraits(other.place, intent));
+
+  const statedTraits = [
+    ...confirmations,
+    ...others.flatMap(other => getTraits(other.place, intent)),
+  ];
+  const ownTraits = getTraits(place, intent).filter(trait => !statedTraits.includes(trait));
   const streetName = getStreetName(place.address);
-  return compactTexts([
-    superlative,
-    ...getTraits(place, intent).filter(trait => !otherTraits.includes(trait)),
-    streetName !== null && `on ${streetName}`,
+  const positions = [
+    streetName && `on ${streetName}`,
     `to the ${getCompassDirection(origin, place)}`,
-    'another option',
-  ]).map(fact => joinFacts([confirmations[0] ?? category, fact]));
+  ];
+  const subject = confirmation ?? formatType(getMatchedType(place, intent));
+  // Without its comma, "Outdoor seating, on Oak St" would claim where the seating is.
+  const separator = confirmation ? ', ' : ' ';
+  return [
+    ...compactTexts([superlative, ...ownTraits]).map(fact => `${subject}, ${fact}`),
+    ...compactTexts(positions).map(position => `${subject}${separator}${position}`),
+    `${subject}, another option`,
+  ];
 }
 
-/** Separates `facts` with commas, except in "Ramen on Oak St" and "Ramen to the north". */
-function joinFacts(facts: string[]): string {
-  return facts.join(', ').replace(/,(?= on | to the )/, '');
+/** Formats "closest ramen of the three". The category must be singular and shared by all. */
+function formatComparison(superlative: string, candidates: Candidate[], intent: Intent): string {
+  const scope = candidates.length === 2 ? 'of the two' : 'of the three';
+  const [category = '', ...otherCategories] = compactTexts(
+    candidates.map(({ place }) => formatType(getMatchedType(place, intent))),
+  );
+  const reason = `${superlative} ${category} ${scope}`;
+  return otherCategories.length === 0 && !category.endsWith('s') && reason.length <= MAX_LINE_LENGTH
+    ? reason
+    : `${superlative} ${scope}`;
 }
 
 /** Returns the type of `place` that the request names, else its most specific type. */
@@ -134,25 +148,18 @@ function findSuperlative(candidate: Candidate, others: Candidate[], intent: Inte
 function getTraits(place: Place, intent: Intent): string[] {
   const matchedType = getMatchedType(place, intent);
   const [mainType = matchedType] = getSpecificTypes(place);
+  // The current hours say nothing about a request for another time.
+  const isOpen = place.openNow && intent.openAt === null;
   return compactTexts([
-    place.openNow && place.closesAt === null && 'open 24 hours',
-    isOpenLate(place) && 'open late',
+    isOpen && place.closesAt === null && 'open 24 hours',
+    isOpen && closesLate(place) && 'open late',
     mainType !== matchedType && `also ${formatType(mainType)}`,
     ...place.dietary.map(formatDietOptions),
     ...getAmenityLabels(place, NOTABLE_AMENITIES),
-    place.openNow && 'open now',
+    isOpen && 'open now',
   ]);
 }
 
-function isOpenLate({ openNow, closingTime }: Place): boolean {
-  return (
-    openNow === true && closingTime !== null && (closingTime >= '23:00' || closingTime <= '05:00')
-  );
-}
-
-/** Without a house number, the first part of an address may be a city, so it does not count. */
-function getStreetName(address: string): string | null {
-  const { street } = splitAddress(address);
-  const name = street.replace(/^\d+[a-z]?(-\d+)? /i, '');
-  return name === street ? null : name;
+function closesLate({ closingTime }: Place): boolean {
+  return closingTime !== null && (closingTime >= '23:00' || closingTime <= '05:00');
 }

@@ -33,6 +33,14 @@ test('results are read with number, name, known rating and distance', () => {
   });
 });
 
+test('branches of one chain are read with their streets', () => {
+  const reply = createReply([
+    { address: '12 Oak St, New York' },
+    { address: '3 Elm St, New York' },
+  ]);
+  expect(reply.statement).toMatch(/Ramen Ten on Oak St, .* Ramen Ten on Elm St, /);
+});
+
 test('an early closing is read', () => {
   const reply = createReply([{ openNow: true, closesAt: '2027-01-08T18:10:00-05:00' }]);
   expect(reply.statement).toContain('Closes in 10 minutes.');
@@ -60,11 +68,12 @@ test('details are read from the record', () => {
     types: ['ramen'],
     rating: 4.7,
     priceLevel: 2,
+    amenities: ['outdoor_seating'],
     address: '12 Oak St, New York',
     openNow: true,
     closesAt: '2027-01-08T23:00:00-05:00',
   });
   expect(createDetailsReply(buildResult({ place }), NOW, US_FORMAT).statement).toBe(
-    'Ramen Ten, 4.7 stars, 0.3 miles away. Ramen. Moderate. Open, until 11 PM. 12 Oak St.',
+    'Ramen Ten, 4.7 stars, 0.3 miles away. Ramen, outdoor seating. Moderate. Open until 11 PM. 12 Oak St.',
   );
 });

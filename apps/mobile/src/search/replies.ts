@@ -1,9 +1,17 @@
+import type { Place } from '../services/apiTypes';
 import type { Command } from './commands';
-import { describePriceLevel, formatRating, formatSpokenDistance, splitAddress } from './formatting';
+import {
+  describePriceLevel,
+  formatRating,
+  formatSpokenDistance,
+  getStreetName,
+  splitAddress,
+} from './formatting';
 import { getSearchCaveats } from './header';
-import { getPlaceCategory } from './labels';
-import { describeEmptySearch, describeError } from './messages';
+import { getPlaceCategory, getPlaceFeatures } from './labels';
+import { describeError } from './messages';
 import { getMinutesUntilEarlyClosing, getOpenStatus } from './openingHours';
+import { canWidenSearch } from './radius';
 import { compactTexts, formatCount } from './text';
 import type {
   DisplayFormat,
@@ -41,15 +49,20 @@ export function createOutcomeReply(
 
 export function createDetailsReply(result: RankedResult, now: Date, format: DisplayFormat): Reply {
   const { place } = result;
-  const { label, detail } = getOpenStatus(place, now, format);
+  const { kind, label, detail } = getOpenStatus(place, now, format);
   const statement = joinSentences([
-    `${describeBasics(result, format)} away`,
-    getPlaceCategory(place),
+    `${place.name}, ${describeRatingAndDistance(result, format)} away`,
+    [getPlaceCategory(place), ...getPlaceFeatures(place)].join(', '),
     place.priceLevel !== null && describePriceLevel(place.priceLevel),
-    describeEarlyClosing(result, now) ?? compactTexts([label, detail]).join(', '),
+    describeEarlyClosing(result, now) ??
+      compactTexts([label, detail]).join(kind === 'open' ? ' ' : ', '),
     splitAddress(place.address).street,
   ]);
   return { statement, ...offerDirections(result) };
+}
+
+export function createConfirmationReply(result: RankedResult): Reply {
+  return { statement: joinSentences([result.place.name]), ...offerDirections(result) };
 }
 
 function createResultsReply(
@@ -59,12 +72,14 @@ function createResultsReply(
 ): Reply {
   const places = results.map(result => result.place);
   const onlyResult = results.length === 1 ? results[0] : undefined;
+  const getLabel = ({ rank }: RankedResult) => (onlyResult ? 'One match' : `Number ${rank}`);
   const statement = joinSentences([
     search.origin.name !== null && search.unknownLocation === null && `Near ${search.origin.name}`,
     ...getSearchCaveats(search, results),
     ...results.map(result =>
       joinSentences([
-        `${onlyResult ? 'One match' : `Number ${result.rank}`}: ${describeBasics(result, format)}`,
+        `${getLabel(result)}: ${getDistinctName(result.place, places)}, ` +
+          describeRatingAndDistance(result, format),
         ...describeOwnCriteria(result.place, places),
         describeEarlyClosing(result, now),
       ]),
@@ -76,17 +91,18 @@ function createResultsReply(
   };
 }
 
-function createEmptyReply(outcome: EmptyOutcome, format: DisplayFormat): Reply {
-  const { search, coverage } = outcome;
-  const { message, canWiden } = describeEmptySearch(outcome, format);
+function createEmptyReply({ search, coverage }: EmptyOutcome, format: DisplayFormat): Reply {
+  const caveats = getSearchCaveats(search, []);
+  if (coverage?.isCovered === false) {
+    const [city] = coverage.cities;
+    const suggestion = city ? `The nearest city that it covers is ${city.name}` : null;
+    return { statement: joinSentences([...caveats, 'Saybite isn’t in this area yet', suggestion]) };
+  }
   const radius = formatSpokenDistance(search.requestedRadiusKm * 1000, format.unit);
-  const statement = joinSentences([
-    ...getSearchCaveats(search, []),
-    coverage?.isCovered === false ? message : `No matches within ${radius}`,
-  ]);
-  return canWiden
+  const statement = joinSentences([...caveats, `No matches within ${radius}`]);
+  return canWidenSearch(search)
     ? { statement, question: 'Widen the search?', offeredCommand: { action: 'widen' } }
-    : { statement };
+    : { statement, question: 'What else sounds good?' };
 }
 
 function createErrorReply({ errorKind, request }: ErrorOutcome): Reply {
@@ -104,9 +120,18 @@ function offerDirections(result: RankedResult): Omit<Reply, 'statement'> {
   return { question: 'Want directions?', offeredCommand: { action: 'directions', result } };
 }
 
-function describeBasics({ place, distanceM }: RankedResult, format: DisplayFormat): string {
+/** Adds the street to the name of a chain that has several branches among `places`. */
+function getDistinctName({ name, address }: Place, places: Place[]): string {
+  const streetName = getStreetName(address);
+  const isShared = places.filter(place => place.name === name).length > 1;
+  return isShared && streetName !== null ? `${name} on ${streetName}` : name;
+}
+
+function describeRatingAndDistance(
+  { place, distanceM }: RankedResult,
+  format: DisplayFormat,
+): string {
   return compactTexts([
-    place.name,
     place.rating !== null && formatCount(Number(formatRating(place.rating)), 'star'),
     formatSpokenDistance(distanceM, format.unit),
   ]).join(', ');

@@ -4,7 +4,7 @@ import { normalizeText } from './text';
 import type { RankedResult } from './types';
 
 /** The result that a phrase refers to, or the reason that there is none. */
-export type Selection = { result: RankedResult } | { problem: string };
+export type Selection = { result: RankedResult } | { errorMessage: string };
 
 export const NO_RESULTS_MESSAGE = 'There are no results yet. Say what you’re hungry for.';
 
@@ -16,15 +16,18 @@ const HOMOPHONES = new Map(
 
 const ARTICLE = /^the /;
 const NUMBER_LABELS = createPhraseSet('number | option | result | choice | pin');
-const RESULT_NOUNS = / (?:one|1|option|result|choice)$/;
+const RESULT_NOUN = / (?:one|1|option|result|choice)$/;
+const PLACE_NOUN = / (?:place|restaurant|spot)$/;
 
 /** The share of a name's letters that the recognizer may get wrong. */
-const MAX_NAME_ERROR_RATE = 0.2;
+const MAX_NAME_ERROR_RATE = 0.18;
 
 /** Words that do not identify a restaurant even when its name contains them. */
 const GENERIC_WORDS =
   `a an and the of at in on to me my it there restaurant place bar cafe grill kitchen house shop
-  food late early now night midnight today tonight all day 24 hour near nearby`.split(/\s+/);
+  food late early now night midnight today tonight tomorrow morning all day 24 hour near nearby
+  monday tuesday wednesday thursday friday saturday sunday weekend
+  breakfast brunch lunch dinner`.split(/\s+/);
 
 interface Property {
   pattern: RegExp;
@@ -50,12 +53,13 @@ const PROPERTIES: Property[] = [
     dataName: 'rating',
   },
   { pattern: /^(best|top)$/, getSortKey: result => result.rank, dataName: 'rank' },
+  { pattern: /^middle$/, getSortKey: result => Math.abs(result.rank - 2), dataName: 'rank' },
   { pattern: /^(last|bottom)$/, getSortKey: result => -result.rank, dataName: 'rank' },
 ];
 
 export function selectByRank(rank: number, results: RankedResult[]): Selection {
   const result = results[rank - 1];
-  return result ? { result } : { problem: describeResultCount(results.length) };
+  return result ? { result } : { errorMessage: describeResultCount(results.length) };
 }
 
 // Every `phrase` below is normalized text.
@@ -67,7 +71,7 @@ export function selectByNumber(phrase: string, results: RankedResult[]): Selecti
   // Without a label, a homophone is an ordinary word and a large number may be a name.
   const rank =
     labelledWord === null
-      ? parseNumber(text.replace(RESULT_NOUNS, '').replace(/ (?:place|restaurant)$/, ''))
+      ? parseNumber(text.replace(RESULT_NOUN, '').replace(PLACE_NOUN, ''))
       : HOMOPHONES.get(labelledWord) ?? parseNumber(labelledWord);
   const maxRank = labelledWord === null ? CARDINALS.length : Infinity;
   return rank === null || rank > maxRank ? null : selectByRank(rank, results);
@@ -75,7 +79,7 @@ export function selectByNumber(phrase: string, results: RankedResult[]): Selecti
 
 /** Resolves "the closest one", "the cheapest" or "the last one". */
 export function selectByProperty(phrase: string, results: RankedResult[]): Selection | null {
-  const text = phrase.replace(ARTICLE, '').replace(RESULT_NOUNS, '');
+  const text = phrase.replace(ARTICLE, '').replace(RESULT_NOUN, '');
   const property = PROPERTIES.find(({ pattern }) => pattern.test(text));
   // Without an article or a noun, "closer" and "cheaper" are follow-ups.
   if (!property || text === phrase || results.length === 0) {
@@ -83,13 +87,28 @@ export function selectByProperty(phrase: string, results: RankedResult[]): Selec
   }
   const lowestKey = Math.min(...results.map(result => property.getSortKey(result) ?? Infinity));
   const result = results.find(candidate => property.getSortKey(candidate) === lowestKey);
-  return result ? { result } : { problem: `There is no ${property.dataName} data for these.` };
+  return result ? { result } : { errorMessage: `There is no ${property.dataName} data for these.` };
 }
 
-/** Finds the result whose whole name is `phrase`, allowing for recognition errors. */
-export function findByFullName(phrase: string, results: RankedResult[]): RankedResult | undefined {
+/** Resolves the whole name of a result, in any spelling: "mc donalds", "Ramen 10". */
+export function selectByExactName(phrase: string, results: RankedResult[]): Selection | null {
+  return selectByWholeName(phrase, results, 0);
+}
+
+/** Resolves a misrecognized name, or a part of one. It also takes "closer" for Clover. */
+export function selectBySimilarName(phrase: string, results: RankedResult[]): Selection | null {
+  return (
+    selectByWholeName(phrase, results, MAX_NAME_ERROR_RATE) ?? selectByPartialName(phrase, results)
+  );
+}
+
+function selectByWholeName(
+  phrase: string,
+  results: RankedResult[],
+  maxErrorRate: number,
+): Selection | null {
   if (isGenericPhrase(phrase, results)) {
-    return undefined;
+    return null;
   }
   const spokenName = getNameWords(phrase).join('');
   const errorRates = results.map(({ place }) => {
@@ -97,23 +116,23 @@ export function findByFullName(phrase: string, results: RankedResult[]): RankedR
     return getEditDistance(spokenName, name) / Math.max(1, name.length);
   });
   const lowestRate = Math.min(...errorRates);
-  return lowestRate < MAX_NAME_ERROR_RATE ? results[errorRates.indexOf(lowestRate)] : undefined;
+  const result = results[errorRates.indexOf(lowestRate)];
+  return result && lowestRate <= maxErrorRate ? { result } : null;
 }
 
-/** Finds the result whose name contains `phrase`, unless results with other names do too. */
-export function findByPartialName(
-  phrase: string,
-  results: RankedResult[],
-): RankedResult | undefined {
+/** Resolves some words of a result's name, unless a different name contains them too. */
+function selectByPartialName(phrase: string, results: RankedResult[]): Selection | null {
   if (isGenericPhrase(phrase, results)) {
-    return undefined;
+    return null;
   }
   const spokenWords = getNameWords(phrase);
-  const matches = results.filter(({ place }) => {
+  const [result, ...others] = results.filter(({ place }) => {
     const nameWords = getNameWords(place.name);
     return spokenWords.every(word => nameWords.includes(word));
   });
-  return new Set(matches.map(({ place }) => place.name)).size === 1 ? matches[0] : undefined;
+  return result && others.every(other => other.place.name === result.place.name)
+    ? { result }
+    : null;
 }
 
 function describeResultCount(count: number): string {
@@ -125,9 +144,11 @@ function describeResultCount(count: number): string {
 
 function parseNumber(word: string): number | null {
   const digits = /^(\d+)(?:st|nd|rd|th)?$/.exec(word)?.[1];
-  return digits
-    ? Number(digits)
-    : CARDINALS.indexOf(word) + 1 || ORDINALS.indexOf(word) + 1 || null;
+  if (digits) {
+    return Number(digits);
+  }
+  const index = Math.max(CARDINALS.indexOf(word), ORDINALS.indexOf(word));
+  return index === -1 ? null : index + 1;
 }
 
 /** True when `phrase` has only cuisines and generic words, as in "the ramen place". */

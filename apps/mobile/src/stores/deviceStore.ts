@@ -9,7 +9,7 @@ export const VOICE_PERMISSIONS: PermissionName[] = ['microphone', 'speechRecogni
 
 const ALL_PERMISSIONS: PermissionName[] = [...VOICE_PERMISSIONS, 'location'];
 
-export interface DeviceState {
+interface DeviceState {
   isOnline: boolean;
   permissions: Record<PermissionName, PermissionStatus>;
   /** False from a failed start of the recognizer until the next return to the foreground. */
@@ -19,12 +19,11 @@ export interface DeviceState {
   uses24HourClock: boolean;
 }
 
-export type VoiceAvailability = 'available' | 'denied' | 'unavailable';
+type VoiceAvailability = 'available' | 'denied' | 'unavailable';
 
 export interface DeviceStore extends ReadonlyStore<DeviceState> {
   /** Reads what the user can change outside the app: permissions, maps apps and the locale. */
   refreshDevice(): Promise<void>;
-  requestPermission(name: PermissionName): Promise<void>;
   /** Requests each undetermined permission in turn. The default is all three. */
   requestPermissions(names?: PermissionName[]): Promise<void>;
   openSystemSettings(): void;
@@ -92,7 +91,6 @@ export function createDeviceStore(
       store.setState({ ...readLocale(), isRecognizerAvailable: true });
       await Promise.all([checkMapsApps(), ...ALL_PERMISSIONS.map(checkPermission)]);
     },
-    requestPermission,
     async requestPermissions(names = ALL_PERMISSIONS) {
       for (const name of names) {
         if (getStatus(name) === 'undetermined') {

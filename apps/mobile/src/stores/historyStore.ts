@@ -34,7 +34,7 @@ const intentJsonSchema = v.pipe(v.string(), v.parseJson(), intentSchema);
 
 export type HistoryEntry = v.InferOutput<typeof entrySchema>;
 
-export interface HistoryState {
+interface HistoryState {
   /** Newest first. */
   entries: HistoryEntry[];
 }

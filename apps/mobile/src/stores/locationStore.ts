@@ -12,7 +12,7 @@ import type { ReadonlyStore } from './store';
 
 const SUGGESTION_DELAY_MS = 250;
 
-export interface LocationState {
+interface LocationState {
   devicePosition: Coordinates | null;
   /** The text in the location field. The chosen location is `typedLocation` in the settings. */
   query: string;

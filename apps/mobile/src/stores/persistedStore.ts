@@ -6,7 +6,7 @@ import { createTaskQueue } from './taskQueue';
 
 type Update<State> = (state: State) => State;
 
-export interface PersistenceOptions<State> {
+interface PersistenceOptions<State> {
   storage: KeyValueStorage;
   key: string;
   /** Increases with every change of the format. `schema` must still read the older formats. */
@@ -16,7 +16,7 @@ export interface PersistenceOptions<State> {
   onSaveFailure(): void;
 }
 
-export interface PersistedStore<State> {
+interface PersistedStore<State> {
   store: ReadonlyStore<State>;
   loadState(): Promise<void>;
   /** Applies `update` at once, then saves. */

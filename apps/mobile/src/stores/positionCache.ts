@@ -5,7 +5,7 @@ import type { LocationProvider } from '../services/types';
 const MAX_POSITION_AGE_MS = 2 * 60 * 1000;
 const POSITION_TIMEOUT_MS = 10_000;
 
-export interface PositionCache {
+interface PositionCache {
   /** Returns a position that is at most two minutes old, or null when none is available. */
   getPosition(): Promise<Coordinates | null>;
 }

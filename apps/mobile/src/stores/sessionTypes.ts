@@ -1,6 +1,8 @@
 import type { Command } from '../search/commands';
 import type { RankedResult, SearchOutcome, SearchRequest } from '../search/types';
 
+const SESSION_LIFETIME_MS = 15 * 60 * 1000;
+
 /** A state in which the session waits for the user. */
 export type SettledSession = { status: 'idle' } | SearchOutcome;
 
@@ -25,7 +27,7 @@ export interface SessionState {
   isSpeaking: boolean;
   /** True when the user has left the conversation, so a pending reply must not be spoken. */
   isMuted: boolean;
-  /** The command that the last reply offered, which "yes" accepts. */
+  /** The command that the last spoken reply offered, which "yes" accepts. */
   offeredCommand: Command | null;
 }
 
@@ -60,4 +62,13 @@ export function getSessionRequest(session: SettledSession): SearchRequest | null
     return null;
   }
   return session.status === 'error' ? session.request : session.search;
+}
+
+export function getSessionResults(session: SettledSession): RankedResult[] {
+  return session.status === 'results' ? session.results : [];
+}
+
+/** An expired search stays on screen, but "somewhere cheap" no longer refines it. */
+export function isExpiredSession(session: SettledSession): boolean {
+  return 'search' in session && Date.now() - session.search.completedAtMs > SESSION_LIFETIME_MS;
 }

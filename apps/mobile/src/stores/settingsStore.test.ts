@@ -47,14 +47,24 @@ test('an invalid value costs only that value', async () => {
   expect((await loadSettings(storage)).getState()).toMatchObject({ radiusKm: 5, unit: 'km' });
 });
 
-test('a failed save is shown and the change stays in effect', async () => {
-  const { getState, saveSettings, showMessage, storage } = await loadSettings();
-  storage.setItem.mockRejectedValue(new Error('disk full'));
+describe('a failed save', () => {
+  async function failSave() {
+    const settings = await loadSettings();
+    settings.storage.setItem.mockRejectedValue(new Error('disk full'));
+    await settings.saveSettings({ unit: 'km' });
+    return settings;
+  }
 
-  await saveSettings({ unit: 'km' });
+  test('is shown', async () => {
+    const { showMessage } = await failSave();
+    expect(showMessage).toHaveBeenCalledWith(
+      expect.stringContaining('Couldn’t save your settings'),
+    );
+  });
 
-  expect(showMessage).toHaveBeenCalledWith(expect.stringContaining('Couldn’t save your settings'));
-  expect(getState().unit).toBe('km');
+  test('leaves the change in effect', async () => {
+    expect((await failSave()).getState().unit).toBe('km');
+  });
 });
 
 test('the next save includes a change that failed to save', async () => {

@@ -35,7 +35,7 @@ function subscribeToLifecycle({ services, device, session }: Subscribers): Unsub
     if (isActive) {
       device.refreshDevice();
     } else {
-      session.cancelListening();
+      session.releaseAudio();
     }
   });
 }

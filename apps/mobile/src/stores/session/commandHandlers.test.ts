@@ -1,5 +1,6 @@
 import { getDefaultDirectionsUrl } from '../../../test/directionsUrls';
 import { startStores } from '../../../test/startStores';
+import { advanceTime } from '../../../test/time';
 
 /** Searches for ramen, which has five matches, then says each of `commands`. */
 async function sayCommands(...commands: string[]) {
@@ -27,10 +28,13 @@ test.each([
   expect(app.presenter[method]).toHaveBeenCalledTimes(1);
 });
 
-test('"tell me about number two" shows and reads its details', async () => {
+test('"tell me about number two" shows its details', async () => {
   const app = await sayCommands('tell me about number two');
-
   expect(app.presenter.showDetail).toHaveBeenCalledWith(expect.objectContaining({ rank: 2 }));
+});
+
+test('"tell me about number two" reads its details', async () => {
+  const app = await sayCommands('tell me about number two');
   expect(app.getLastSpokenText()).toMatch(/^Kumo Noodle Bar, .* Want directions\?$/);
 });
 
@@ -49,6 +53,34 @@ test('"repeat" reads the results', async () => {
   expect(app.getLastSpokenText()).toMatch(/^Number 1: Ramen Ten, /);
 });
 
+test('"repeat" after the details reads them again', async () => {
+  const app = await sayCommands('tell me about number two', 'repeat');
+  expect(app.getLastSpokenText()).toMatch(/^Kumo Noodle Bar, /);
+});
+
+test('a command can name the maps app', async () => {
+  const app = await sayCommands('open number two in Google Maps');
+  expect(app.getOpenedUrls()).toEqual([expect.stringContaining('google.com/maps/dir')]);
+});
+
+test('an offer that was never spoken does not decide what "there" means', async () => {
+  const app = await sayCommands();
+  await app.typeRequest('tell me about number two');
+
+  await app.sayRequest('take me there');
+
+  expect(app.getOpenedUrls()).toEqual([]);
+});
+
+test('the name of a result is a new search after 15 minutes', async () => {
+  const app = await sayCommands();
+
+  await advanceTime(15 * 60 * 1000 + 1);
+  await app.sayRequest('Ramen Ten');
+
+  expect(app.getHistoryTranscripts()).toEqual(['Ramen Ten', 'ramen']);
+});
+
 test('"something else" numbers the next matches from one', async () => {
   const app = await sayCommands('something else');
   expect(app.getSession()).toMatchObject({
@@ -59,10 +91,13 @@ test('"something else" numbers the next matches from one', async () => {
   });
 });
 
+test('"something else" says when there are no more matches', async () => {
+  const app = await sayCommands('something else', 'something else');
+  expect(app.presenter.showToast).toHaveBeenCalledWith('There are no more matches.');
+});
+
 test('"something else" keeps the last matches when there are no more', async () => {
   const app = await sayCommands('something else', 'something else');
-
-  expect(app.presenter.showToast).toHaveBeenCalledWith('There are no more matches.');
   expect(app.getResultNames()).toEqual(['Broth Club', 'Green Bowl']);
 });
 

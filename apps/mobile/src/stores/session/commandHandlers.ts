@@ -1,36 +1,36 @@
-import type { Command } from '../../search/commands';
+import { getCommandResult, type Command } from '../../search/commands';
 import { createResultsPage } from '../../search/pipeline';
 import { canWidenSearch, widenRequest } from '../../search/radius';
-import { createDetailsReply, type Reply } from '../../search/replies';
+import { createConfirmationReply, createDetailsReply, type Reply } from '../../search/replies';
 import { NO_RESULTS_MESSAGE } from '../../search/resultReferences';
 import type { RankedResult } from '../../search/types';
-import { getSessionRequest } from '../sessionTypes';
+import { getSessionRequest, getSessionResults } from '../sessionTypes';
 import { callPlace, openDirections } from './placeActions';
 import { describeOutcome, getTurnFormat, repeatSearch, showNotice, showOutcome } from './searching';
 import type { Turn } from './turns';
 
 /** Returns the reply, or null when `command` ends the conversation. */
 export async function runCommand(turn: Turn, command: Command): Promise<Reply | null> {
-  const session = turn.getSettledSession();
-  turn.setState({ session });
+  turn.setState({ session: turn.getSettledSession() });
   switch (command.action) {
     case 'directions':
-      await openDirections(turn, command.result.place);
+      await openDirections(turn, command.result.place, command.mapsApp);
       return null;
+    case 'confirm':
+      return confirmDirections(turn, command.result);
     case 'call':
       return callResult(turn, command.result);
     case 'details':
-      turn.presenter.showDetail(command.result);
-      return createDetailsReply(command.result, new Date(), getTurnFormat(turn));
+      return showDetails(turn, command.result);
     case 'show_map':
       turn.presenter.showMap();
       return null;
     case 'show_list':
       return showList(turn);
+    case 'read_results':
+      return readResults(turn);
     case 'repeat':
-      return session.status === 'idle'
-        ? refuseCommand(turn, NO_RESULTS_MESSAGE)
-        : describeOutcome(turn, session);
+      return repeatReply(turn);
     case 'more':
       return showMoreResults(turn);
     case 'widen':
@@ -50,6 +50,32 @@ async function callResult(turn: Turn, { place }: RankedResult): Promise<Reply | 
   }
   await callPlace(turn, place);
   return null;
+}
+
+/** Detail has the Directions button, for a user who does not hear the question. */
+function confirmDirections(turn: Turn, result: RankedResult): Reply {
+  turn.presenter.showDetail(result);
+  return createConfirmationReply(result);
+}
+
+function showDetails(turn: Turn, result: RankedResult): Reply {
+  turn.presenter.showDetail(result);
+  return createDetailsReply(result, new Date(), getTurnFormat(turn));
+}
+
+function readResults(turn: Turn): Reply {
+  const session = turn.getSettledSession();
+  return session.status === 'idle'
+    ? refuseCommand(turn, NO_RESULTS_MESSAGE)
+    : describeOutcome(turn, session);
+}
+
+/** Repeats the details if the last reply was about one of several results. */
+function repeatReply(turn: Turn): Reply {
+  const result = getCommandResult(turn.getState().offeredCommand);
+  return result && getSessionResults(turn.getSettledSession()).length > 1
+    ? showDetails(turn, result)
+    : readResults(turn);
 }
 
 function showList(turn: Turn): Reply | null {
@@ -85,9 +111,9 @@ async function retrySearch(turn: Turn): Promise<Reply> {
   return request ? repeatSearch(turn, request) : refuseCommand(turn, NO_RESULTS_MESSAGE);
 }
 
-/** States `message`, and asks again about the results that are still displayed. */
+/** States `message`, and repeats the question about the search that is still displayed. */
 function refuseCommand(turn: Turn, message: string): Reply {
   const session = turn.getSettledSession();
   const notice = showNotice(turn, message);
-  return session.status === 'results' ? { ...describeOutcome(turn, session), ...notice } : notice;
+  return 'search' in session ? { ...describeOutcome(turn, session), ...notice } : notice;
 }

@@ -1,8 +1,9 @@
+import { UNCOVERED_POSITION } from '../../../dev/fixedPlaces';
 import { getDefaultDirectionsUrl } from '../../../test/directionsUrls';
 import { SPEECH_DURATION_MS } from '../../../test/fakeAudio';
 import type { FakeServiceOptions } from '../../../test/fakeServices';
 import { startStores } from '../../../test/startStores';
-import { advanceTime, resolveAfter } from '../../../test/time';
+import { advanceTime, interceptCalls, resolveAfter } from '../../../test/time';
 import { ApiError } from '../../services/apiTypes';
 
 async function startConversation(transcript = 'ramen', options?: FakeServiceOptions) {
@@ -11,10 +12,60 @@ async function startConversation(transcript = 'ramen', options?: FakeServiceOpti
   return app;
 }
 
+async function startFailedConversation() {
+  const app = await startStores();
+  app.services.api.searchPlaces.mockRejectedValueOnce(new ApiError('unreachable', 'no route'));
+  await app.sayRequest('ramen');
+  return app;
+}
+
 describe('the spoken reply', () => {
   test('reads the results and asks which one', async () => {
     const app = await startConversation();
     expect(app.getLastSpokenText()).toMatch(/^Number 1: Ramen Ten, .* Which one\?$/);
+  });
+
+  test('offers to widen a search without matches', async () => {
+    const app = await startConversation('georgian');
+    expect(app.getLastSpokenText()).toBe('No matches within 3.1 miles. Widen the search?');
+  });
+
+  test('asks for another craving when the widest search has no matches', async () => {
+    const app = await startConversation('georgian', { settings: { radiusKm: 25 } });
+    expect(app.getLastSpokenText()).toBe('No matches within 16 miles. What else sounds good?');
+  });
+
+  test('names a covered city in an area without data', async () => {
+    const app = await startConversation('ramen', { position: UNCOVERED_POSITION });
+    expect(app.getLastSpokenText()).toContain('The nearest city that it covers is New York.');
+  });
+
+  test('offers to repeat a failed search', async () => {
+    const app = await startFailedConversation();
+    expect(app.getLastSpokenText()).toBe('Couldn’t connect. Try again?');
+  });
+
+  test('follows a system dialog that closed during the search', async () => {
+    const app = await startStores();
+    interceptCalls(app.services.api.searchPlaces, () => resolveAfter(3000));
+    await app.sayRequest('ramen');
+
+    await app.setAppActive(false);
+    await app.setAppActive(true);
+    await advanceTime(3000);
+
+    expect(app.getLastSpokenText()).toContain('Ramen Ten');
+  });
+
+  test('is omitted when the user cancels during the search', async () => {
+    const app = await startStores();
+    interceptCalls(app.services.api.searchPlaces, () => resolveAfter(3000));
+    await app.sayRequest('ramen');
+
+    app.session.cancelListening();
+    await advanceTime(3000);
+
+    expect(app.getLastSpokenText()).toBeUndefined();
   });
 
   test('starts after the recognizer is released', async () => {
@@ -105,29 +156,36 @@ describe('the answer', () => {
     expect(app.presenter.showSearch).toHaveBeenCalledTimes(1);
   });
 
-  test('can be one word of a name', async () => {
+  test('leads to a question when it is one word of a name', async () => {
     const app = await startConversation();
     await app.sayAnswer('Kumo');
-    expect(app.getOpenedUrls()).toEqual([getDefaultDirectionsUrl('Kumo Noodle Bar')]);
+    expect(app.getLastSpokenText()).toBe('Kumo Noodle Bar. Want directions?');
+  });
+
+  test('is not ignored silently when its interpretation fails', async () => {
+    const app = await startConversation();
+    app.services.api.interpretTranscript.mockRejectedValue(new ApiError('unreachable', 'no route'));
+
+    await app.sayAnswer('cheaper');
+
+    expect(app.getLastSpokenText()).toBe('Didn’t catch that. Try again.');
+  });
+
+  test('"something else" without matches repeats the offer to widen', async () => {
+    const app = await startConversation('georgian');
+    await app.sayAnswer('something else');
+    expect(app.getLastSpokenText()).toBe('There are no more matches. Widen the search?');
   });
 
   test('"yes" widens a search without matches', async () => {
     const app = await startConversation('georgian');
-    expect(app.getLastSpokenText()).toBe('No matches within 3.1 miles. Widen the search?');
-
     await app.sayAnswer('yes');
-
     expect(app.getSession()).toMatchObject({ search: { requestedRadiusKm: 10 } });
   });
 
   test('"try again" repeats a failed search', async () => {
-    const app = await startStores();
-    app.services.api.searchPlaces.mockRejectedValueOnce(new ApiError('unreachable', 'no route'));
-    await app.sayRequest('ramen');
-    expect(app.getLastSpokenText()).toBe('Couldn’t connect. Try again?');
-
+    const app = await startFailedConversation();
     await app.sayAnswer('try again');
-
     expect(app.getSession().status).toBe('results');
   });
 

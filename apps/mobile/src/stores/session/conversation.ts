@@ -1,4 +1,4 @@
-import { runWithTimeout, throwIfAborted } from '../../search/cancellation';
+import { throwIfAborted, tryWithTimeout } from '../../search/cancellation';
 import { OFFLINE_MESSAGE } from '../../search/messages';
 import type { Reply } from '../../search/replies';
 import { compactTexts } from '../../search/text';
@@ -17,7 +17,7 @@ export async function runConversation(turn: Turn): Promise<void> {
     return;
   }
   turn.setState({ isMuted: false });
-  let reply = showListeningObstacle(turn) ?? (await listenForRequest(turn));
+  let reply = showListeningUnavailable(turn) ?? (await listenForRequest(turn));
   while (await speakReply(turn, reply)) {
     reply = await listenForAnswer(turn);
   }
@@ -25,7 +25,7 @@ export async function runConversation(turn: Turn): Promise<void> {
 
 /** Delivers the reply to a tap or to typed text, which only a screen reader speaks. */
 export function announceReply(turn: Turn, reply: Reply | null): void {
-  settleSession(turn, reply);
+  turn.setState({ session: turn.getSettledSession(), offeredCommand: null });
   if (reply) {
     turn.audio.announceText(reply.statement);
   }
@@ -33,33 +33,30 @@ export function announceReply(turn: Turn, reply: Reply | null): void {
 
 /** Delivers the reply to speech. Resolves to true when the app should listen for an answer. */
 async function speakReply(turn: Turn, reply: Reply | null): Promise<boolean> {
-  const { audio, settings, device } = turn;
+  const { audio, settings, device, services } = turn;
   const canSpeak =
     settings.getState().isReadAloudEnabled &&
     !(await audio.isScreenReaderEnabled()) &&
+    services.lifecycle.isActive() &&
     !turn.getState().isMuted;
   if (!reply || !canSpeak) {
     announceReply(turn, reply);
     return false;
   }
   const question = device.getState().isOnline ? reply.question : undefined;
-  settleSession(turn, reply);
-  turn.setState({ isSpeaking: true });
+  turn.setState({
+    session: turn.getSettledSession(),
+    offeredCommand: reply.offeredCommand ?? null,
+    isSpeaking: true,
+  });
   const text = compactTexts([reply.statement, question]).join(' ');
   const isFinished = await audio.speakText(text, turn.signal);
   turn.setState({ isSpeaking: false });
   return isFinished && question !== undefined;
 }
 
-function settleSession(turn: Turn, reply: Reply | null): void {
-  turn.setState({
-    session: turn.getSettledSession(),
-    offeredCommand: reply?.offeredCommand ?? null,
-  });
-}
-
 /** Returns null when listening can start. */
-function showListeningObstacle(turn: Turn): Reply | null {
+function showListeningUnavailable(turn: Turn): Reply | null {
   const device = turn.device.getState();
   if (!device.isOnline) {
     return showNotice(turn, OFFLINE_MESSAGE);
@@ -74,7 +71,7 @@ async function waitForForeground({ services: { lifecycle }, signal }: Turn): Pro
       waitSignal.addEventListener('abort', unsubscribe);
     });
   if (!lifecycle.isActive()) {
-    await runWithTimeout(FOREGROUND_TIMEOUT_MS, signal, waitForChange).catch(() => {});
+    await tryWithTimeout(FOREGROUND_TIMEOUT_MS, signal, waitForChange);
   }
   throwIfAborted(signal);
   return lifecycle.isActive();

@@ -163,6 +163,17 @@ describe('a follow-up', () => {
     expect(app.getLastPlaceQuery()).toMatchObject({ text: 'ramen', maxPriceLevel: 1 });
   });
 
+  test.each([
+    ['cheaper', 3],
+    ['with a patio', null],
+  ])('"%s" is interpreted against a budget of %p', async (transcript, expectedBudget) => {
+    const app = await typeRequests('ramen', transcript);
+    expect(app.services.api.interpretTranscript).toHaveBeenCalledWith(
+      { transcript, previousIntent: expect.objectContaining({ maxPriceLevel: expectedBudget }) },
+      expect.anything(),
+    );
+  });
+
   test('keeps the diet when it replaces the food', async () => {
     const app = await typeRequests('vegan ramen', 'tacos instead');
     expect(app.getResultNames()).toEqual(['Casa Verde']);
@@ -178,9 +189,14 @@ describe('a follow-up', () => {
     expect(app.services.api.interpretTranscript.mock.lastCall?.[0].transcript).toBe('good ramen');
   });
 
-  test('updates the history entry, while a new food adds one', async () => {
-    const app = await typeRequests('ramen', 'cheaper', 'tacos');
-    expect(app.getHistoryTranscripts()).toEqual(['tacos', 'ramen, cheaper']);
+  test('updates the history entry', async () => {
+    const app = await typeRequests('ramen', 'cheaper');
+    expect(app.getHistoryTranscripts()).toEqual(['ramen, cheaper']);
+  });
+
+  test('that names a new food adds a history entry', async () => {
+    const app = await typeRequests('ramen', 'tacos');
+    expect(app.getHistoryTranscripts()).toEqual(['tacos', 'ramen']);
   });
 
   test('is part of the request that its history entry runs', async () => {

@@ -1,20 +1,23 @@
 import { getDisplayFormat } from '../../search/formatting';
-import { interpretTranscript } from '../../search/interpretation';
+import { applyDisplayedPrices, interpretTranscript } from '../../search/interpretation';
 import { OFFLINE_MESSAGE } from '../../search/messages';
 import { runSearch } from '../../search/pipeline';
 import type { StartedSearch } from '../../search/prefetch';
 import { createOutcomeReply, type Reply } from '../../search/replies';
 import type { DisplayFormat, SearchOutcome, SearchRequest } from '../../search/types';
-import { getSessionRequest, isPendingSession, type PendingSession } from '../sessionTypes';
+import {
+  getSessionRequest,
+  getSessionResults,
+  isExpiredSession,
+  isPendingSession,
+  type PendingSession,
+} from '../sessionTypes';
 import type { Turn } from './turns';
-
-/** After this time, "somewhere cheap" is a new request and no longer refines the results. */
-const FOLLOW_UP_TIMEOUT_MS = 15 * 60 * 1000;
 
 /** Interprets `transcript` while the position is refreshed. Changes nothing on screen. */
 export function startSearch(turn: Turn, transcript: string, signal: AbortSignal): StartedSearch {
   turn.location.refreshPosition();
-  const previous = getRefinableRequest(turn);
+  const previous = getRefinableRequest(turn, transcript);
   const interpretation = interpretTranscript(turn.services.api, transcript, previous, signal);
   let outcome: Promise<SearchOutcome> | undefined;
   return {
@@ -77,9 +80,8 @@ function searchPlaces(turn: Turn, request: SearchRequest, signal: AbortSignal) {
   return runSearch(request, environment, signal);
 }
 
-function getRefinableRequest(turn: Turn): SearchRequest | null {
+function getRefinableRequest(turn: Turn, transcript: string): SearchRequest | null {
   const session = turn.getSettledSession();
-  const isExpired =
-    'search' in session && Date.now() - session.search.completedAtMs > FOLLOW_UP_TIMEOUT_MS;
-  return isExpired ? null : getSessionRequest(session);
+  const request = isExpiredSession(session) ? null : getSessionRequest(session);
+  return request && applyDisplayedPrices(request, getSessionResults(session), transcript);
 }

@@ -24,7 +24,9 @@ export interface SessionStore extends ReadonlyStore<SessionState> {
   startListening(): void;
   /** Ends listening if it is in progress, and starts it otherwise. */
   toggleListening(): void;
-  /** Discards the current utterance and stops any speech. A pending search ends silently. */
+  /** Discards the current utterance and stops any speech. A pending search continues. */
+  releaseAudio(): void;
+  /** Like `releaseAudio`, and the reply to a pending search is not spoken. */
   cancelListening(): void;
   stopSpeaking(): void;
   submitText(text: string): void;
@@ -60,6 +62,12 @@ export function createSessionStore(dependencies: SessionDependencies): SessionSt
     runTurn(async turn => announceReply(turn, await task(turn)));
   }
 
+  function releaseAudio() {
+    if (isVoiceInputSession(getSession()) || audio.isRecording() || store.getState().isSpeaking) {
+      cancelTurn();
+    }
+  }
+
   return {
     ...store,
     startListening,
@@ -70,11 +78,10 @@ export function createSessionStore(dependencies: SessionDependencies): SessionSt
         startListening();
       }
     },
+    releaseAudio,
     cancelListening() {
       store.setState({ isMuted: true });
-      if (isVoiceInputSession(getSession()) || audio.isRecording() || store.getState().isSpeaking) {
-        cancelTurn();
-      }
+      releaseAudio();
     },
     stopSpeaking() {
       if (store.getState().isSpeaking) {

@@ -1,23 +1,20 @@
 import { throwIfAborted } from '../../search/cancellation';
 import {
-  findPossibleChoice,
   getIntentCommand,
   parseCommand,
-  type Command,
+  parsePossibleChoice,
   type CommandContext,
+  type InputSource,
 } from '../../search/commands';
 import { MAX_TRANSCRIPT_LENGTH } from '../../search/interpretation';
 import { describeError } from '../../search/messages';
 import type { StartedSearch } from '../../search/prefetch';
 import type { Reply } from '../../search/replies';
 import type { VoiceErrorKind } from '../../search/types';
-import { getSessionRequest } from '../sessionTypes';
+import { getSessionRequest, getSessionResults, isExpiredSession } from '../sessionTypes';
 import { runCommand } from './commandHandlers';
 import { showNotice, showOutcome, showProgress, startSearch } from './searching';
 import type { Turn } from './turns';
-
-/** `answer` is speech after the app's question, which may come from a radio or a passenger. */
-export type InputSource = 'keyboard' | 'voice' | 'answer';
 
 /** Runs the command or the search in `transcript`. Returns null when no reply is due. */
 export async function handleTranscript(
@@ -40,7 +37,7 @@ export async function handleTranscript(
 /** True when `transcript` can only lead to a search, and not to a command. */
 export function isSearchTranscript(turn: Turn, transcript: string): boolean {
   const context = getCommandContext(turn, 'voice');
-  return !parseCommand(transcript, context) && !findPossibleChoice(transcript, context);
+  return !parseCommand(transcript, context) && !parsePossibleChoice(transcript, context);
 }
 
 /** A voice error never replaces a search on screen: it is then a toast. */
@@ -57,7 +54,7 @@ async function handleSearch(
   search: StartedSearch,
 ): Promise<Reply | null> {
   const context = getCommandContext(turn, source);
-  const possibleChoice = findPossibleChoice(transcript, context);
+  const possibleChoice = parsePossibleChoice(transcript, context);
   // The results stay on screen until the server has confirmed that this is a search.
   if (source !== 'answer' && !possibleChoice) {
     showProgress(turn, 'interpreting', transcript);
@@ -65,15 +62,14 @@ async function handleSearch(
   const { request, hasKnownTerms } = await search.interpretation;
   throwIfAborted(turn.signal);
 
-  const command: Command | null =
-    possibleChoice && !hasKnownTerms
-      ? { action: 'directions', result: possibleChoice }
-      : getIntentCommand(request.intent, context);
+  const command =
+    possibleChoice && !hasKnownTerms ? possibleChoice : getIntentCommand(request.intent, context);
   if (command) {
     return runCommand(turn, command);
   }
   if (source === 'answer' && !hasKnownTerms) {
-    return null;
+    // Without an interpretation, a request cannot be told from background speech.
+    return request.isFallback ? showVoiceError(turn, 'no_speech') : null;
   }
   if (request.intent.command !== 'search') {
     return showVoiceError(turn, 'no_speech');
@@ -85,8 +81,9 @@ async function handleSearch(
 function getCommandContext(turn: Turn, source: InputSource): CommandContext {
   const session = turn.getSettledSession();
   return {
-    results: session.status === 'results' ? session.results : [],
+    source,
+    results: getSessionResults(session),
+    areResultsExpired: isExpiredSession(session),
     offeredCommand: turn.getState().offeredCommand,
-    isSpoken: source !== 'keyboard',
   };
 }

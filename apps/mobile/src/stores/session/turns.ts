@@ -37,7 +37,7 @@ export interface Turn extends SessionDependencies {
   setState(changes: Partial<SessionState>): void;
 }
 
-export interface TurnRunner {
+interface TurnRunner {
   /** When `task` ends without a new outcome, the last settled state returns. */
   runTurn(task: (turn: Turn) => Promise<void>): void;
   /** Stops listening, searching and speaking, and restores the last settled state. */
