@@ -1,12 +1,14 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 import type { NetworkMonitor } from '../types';
 
 export function createNetworkMonitor(): NetworkMonitor {
-  // By default, NetInfo polls a Google host. Without that probe, `isInternetReachable` stays false
-  // on iOS, so only `isConnected` counts.
+  // By default, NetInfo polls a Google host.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    onChange: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+    // Without that probe, `isInternetReachable` stays false on iOS. `isConnected` is false for the
+    // type "unknown", which Android reports at launch and for a transport such as USB.
+    onChange: listener =>
+      NetInfo.addEventListener(({ type }) => listener(type !== NetInfoStateType.none)),
   };
 }
