@@ -29,3 +29,9 @@ it.each(['maximumAge', 'timeout'] as const)('limits %s, whose default is infinit
 
   expect(getNativePosition.mock.lastCall?.[2]?.[optionName]).toBeLessThan(60_000);
 });
+
+it('shows no settings dialog, which would cancel listening', () => {
+  locationProvider.getCurrentPosition();
+
+  expect(getNativePosition.mock.lastCall?.[2]?.showLocationDialog).toBe(false);
+});

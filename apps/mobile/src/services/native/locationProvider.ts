@@ -7,7 +7,9 @@ const POSITION_OPTIONS: GeoOptions = {
   // Both default to infinity, which accepts any cached position and never ends a failing request.
   maximumAge: 15_000,
   timeout: 15_000,
-  // Continues after the user declines Google's location accuracy dialog.
+  // Android's settings dialog would pause the app, which cancels listening.
+  showLocationDialog: false,
+  // Uses GPS alone when Google's Location Accuracy setting is off.
   forceRequestLocation: true,
 };
 
