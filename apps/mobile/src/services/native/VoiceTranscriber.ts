@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import type { Transcriber, TranscriptionResult, Unsubscribe } from '../types';
 import { getSpeechLanguage } from './deviceLocale';
 import { ANDROID_ERROR_CLIENT, classifyRecognizerError } from './recognizerErrors';
+import { extendScreenTimeout } from './screenTimeout';
 
 /** The volume of loud speech. The iOS scale goes up to 10, but 5 is already -12 dBFS. */
 const FULL_VOLUME = Platform.OS === 'ios' ? 5 : 10;
@@ -14,7 +15,7 @@ const FULL_VOLUME = Platform.OS === 'ios' ? 5 : 10;
 type Listener<Value> = (value: Value) => void;
 
 interface Utterance {
-  /** The last non-empty hypothesis. */
+  /** The latest hypothesis. */
   transcript: string;
   isStopRequested: boolean;
 }
@@ -29,6 +30,7 @@ export class VoiceTranscriber implements Transcriber {
   private lastOperation: Promise<unknown> = Promise.resolve();
 
   start() {
+    extendScreenTimeout();
     const utterance = { transcript: '', isStopRequested: false };
     this.utterance = utterance;
     return this.enqueueOperation(async () => {
@@ -91,9 +93,7 @@ export class VoiceTranscriber implements Transcriber {
     } else {
       // Android sends one result, and the end event before it.
       Voice.onSpeechPartialResults = guardHandler(event => this.emitPartial(utterance, event));
-      Voice.onSpeechResults = guardHandler(event =>
-        this.emitTranscript(getBestHypothesis(event) || utterance.transcript),
-      );
+      Voice.onSpeechResults = guardHandler(event => this.emitTranscript(getBestHypothesis(event)));
     }
   }
 
@@ -102,7 +102,7 @@ export class VoiceTranscriber implements Transcriber {
       return;
     }
     const kind = classifyRecognizerError(event);
-    if (kind === 'no_speech' || utterance.transcript !== '') {
+    if (kind === 'no_speech') {
       this.emitTranscript(utterance.transcript);
     } else {
       this.emitResult({ status: kind });
@@ -114,13 +114,9 @@ export class VoiceTranscriber implements Transcriber {
     this.levelListeners.forEach(listener => listener(level));
   }
 
-  /** Skips empty and repeated hypotheses, which would restart the caller's silence timer. */
   private emitPartial(utterance: Utterance, event: SpeechResultsEvent) {
-    const transcript = getBestHypothesis(event);
-    if (transcript !== '' && transcript !== utterance.transcript) {
-      utterance.transcript = transcript;
-      this.partialListeners.forEach(listener => listener(transcript));
-    }
+    utterance.transcript = getBestHypothesis(event);
+    this.partialListeners.forEach(listener => listener(utterance.transcript));
   }
 
   private emitTranscript(transcript: string) {
@@ -142,5 +138,5 @@ function addListener<Value>(
 }
 
 function getBestHypothesis({ value }: SpeechResultsEvent): string {
-  return value?.[0]?.trim() ?? '';
+  return value?.[0] ?? '';
 }

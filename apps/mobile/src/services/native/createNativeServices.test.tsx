@@ -10,6 +10,7 @@ jest.mock('@mhpdev/react-native-speech', () => ({ onStart: jest.fn() }));
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('@react-native-voice/voice', () => ({}));
+jest.mock('@sayem314/react-native-keep-awake', () => ({}));
 jest.mock('react-native-device-info', () => ({ getVersion: () => '1.2.3' }));
 jest.mock('react-native-geolocation-service', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));

@@ -1,6 +1,7 @@
 import Speech from '@mhpdev/react-native-speech';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import type { SpeechSynthesizer } from '../types';
+import { extendScreenTimeout } from './screenTimeout';
 import { createSpeechSynthesizer } from './speechSynthesizer';
 
 jest.mock('@mhpdev/react-native-speech', () => {
@@ -16,6 +17,7 @@ jest.mock('@mhpdev/react-native-speech', () => {
   };
 });
 jest.mock('./deviceLocale', () => ({ getSpeechLanguage: () => 'en-GB' }));
+jest.mock('./screenTimeout', () => ({ extendScreenTimeout: jest.fn() }));
 
 const TEXT = 'Which one?';
 const UTTERANCE_ID = 'utterance-1';
@@ -36,22 +38,29 @@ async function isSettled(promise: Promise<unknown>) {
 beforeEach(() => {
   jest.useFakeTimers();
   DeviceEventEmitter.removeAllListeners();
-  engine.speak.mockReset().mockResolvedValue(UTTERANCE_ID);
-  engine.stop.mockReset().mockResolvedValue();
+  jest.clearAllMocks();
+  engine.speak.mockResolvedValue(UTTERANCE_ID);
+  engine.stop.mockResolvedValue();
   synthesizer = createSpeechSynthesizer();
 });
 
 afterEach(() => jest.useRealTimers());
 
 describe('speakText', () => {
-  it("speaks at the platform's normal rate, over lowered music", () => {
+  it.each([
+    ["in the user's variant of English", { language: 'en-GB' }],
+    ["at the platform's normal rate", { rate: Platform.OS === 'ios' ? 0.5 : 1 }],
+    ['with other audio ducked', { ducking: true }],
+  ])('speaks %s', (_, expectedOptions) => {
     synthesizer.speakText(TEXT);
 
-    expect(engine.speak).toHaveBeenCalledWith(TEXT, {
-      language: 'en-GB',
-      rate: Platform.OS === 'ios' ? 0.5 : 1,
-      ducking: true,
-    });
+    expect(engine.speak).toHaveBeenCalledWith(TEXT, expect.objectContaining(expectedOptions));
+  });
+
+  it('keeps the screen on', () => {
+    synthesizer.speakText(TEXT);
+
+    expect(extendScreenTimeout).toHaveBeenCalledTimes(1);
   });
 
   it('stays pending while the audio plays', async () => {
@@ -59,6 +68,12 @@ describe('speakText', () => {
     emitEvent('start');
 
     expect(await isSettled(outcome)).toBe(false);
+  });
+
+  it('does not stop the audio that it requested', () => {
+    synthesizer.speakText(TEXT);
+    emitEvent('start');
+
     expect(engine.stop).not.toHaveBeenCalled();
   });
 
@@ -115,13 +130,15 @@ describe('speakText', () => {
     expect(engine.stop).toHaveBeenCalledTimes(1);
   });
 
-  it('leaves no timer or subscription behind', async () => {
+  it.each([
+    ['timer', () => jest.getTimerCount()],
+    ['subscriptions', () => DeviceEventEmitter.listenerCount('finish')],
+  ])('removes its %s when the audio ends', async (_, getCount) => {
     const outcome = synthesizer.speakText(TEXT);
     emitEvent('finish');
     await outcome;
 
-    expect(jest.getTimerCount()).toBe(0);
-    expect(DeviceEventEmitter.listenerCount('finish')).toBe(0);
+    expect(getCount()).toBe(0);
   });
 });
 
@@ -134,6 +151,14 @@ describe('stopSpeaking', () => {
     emitEvent('stopped');
 
     expect(await isSettled(stopRequest)).toBe(true);
+  });
+
+  it('reports "stopped" when the engine confirms the stop with a finish event', async () => {
+    const outcome = synthesizer.speakText(TEXT);
+    synthesizer.stopSpeaking();
+    emitEvent('finish');
+
+    expect(await outcome).toBe('stopped');
   });
 
   it('ends the utterance when the engine does not confirm the stop', async () => {

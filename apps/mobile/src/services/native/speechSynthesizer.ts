@@ -2,6 +2,7 @@ import Speech, { type EventProps } from '@mhpdev/react-native-speech';
 import { Platform } from 'react-native';
 import type { SpeechSynthesizer } from '../types';
 import { getSpeechLanguage } from './deviceLocale';
+import { extendScreenTimeout } from './screenTimeout';
 
 /** Normal speed. The library defaults to 0.5 on both platforms, which is half speed on Android. */
 const SPEECH_RATE = Platform.OS === 'ios' ? 0.5 : 1;
@@ -15,35 +16,29 @@ type Outcome = Awaited<ReturnType<SpeechSynthesizer['speakText']>>;
 
 interface Utterance {
   outcome: Promise<Outcome>;
+  /** False once the utterance has ended or `stop` has been called. */
+  isActive(): boolean;
   stop(): void;
 }
 
 export function createSpeechSynthesizer(): SpeechSynthesizer {
   let lastUtterance: Utterance | undefined;
-  let isSpeechExpected = false;
 
   // The engine ignores a stop that arrives before its audio starts.
   Speech.onStart(() => {
-    if (!isSpeechExpected) {
+    if (!lastUtterance?.isActive()) {
       stopEngine();
     }
   });
 
   return {
-    async speakText(text) {
+    speakText(text) {
+      extendScreenTimeout();
       lastUtterance?.stop();
-      const utterance = startUtterance(text);
-      lastUtterance = utterance;
-      isSpeechExpected = true;
-      const outcome = await utterance.outcome;
-      if (lastUtterance === utterance) {
-        lastUtterance = undefined;
-        isSpeechExpected = false;
-      }
-      return outcome;
+      lastUtterance = startUtterance(text);
+      return lastUtterance.outcome;
     },
     async stopSpeaking() {
-      isSpeechExpected = false;
       lastUtterance?.stop();
       await lastUtterance?.outcome;
     },
@@ -51,8 +46,9 @@ export function createSpeechSynthesizer(): SpeechSynthesizer {
 }
 
 function startUtterance(text: string): Utterance {
+  let isActive = true;
   let resolveOutcome: (outcome: Outcome) => void;
-  const outcome = new Promise<Outcome>(resolve => {
+  const engineOutcome = new Promise<Outcome>(resolve => {
     resolveOutcome = resolve;
   });
 
@@ -78,14 +74,22 @@ function startUtterance(text: string): Utterance {
   }, BASE_TIMEOUT_MS + text.length * TIMEOUT_PER_CHARACTER_MS);
 
   return {
-    outcome: outcome.finally(() => {
-      clearTimeout(timer);
-      subscriptions.forEach(subscription => subscription.remove());
-    }),
+    outcome: engineOutcome
+      // iOS 15 and newer report a stopped utterance as finished.
+      .then(outcome => (isActive ? outcome : 'stopped'))
+      .finally(() => {
+        isActive = false;
+        clearTimeout(timer);
+        subscriptions.forEach(subscription => subscription.remove());
+      }),
+    isActive: () => isActive,
     stop() {
-      stopEngine();
-      clearTimeout(timer);
-      timer = setTimeout(() => resolveOutcome('stopped'), STOP_TIMEOUT_MS);
+      if (isActive) {
+        isActive = false;
+        stopEngine();
+        clearTimeout(timer);
+        timer = setTimeout(() => resolveOutcome('stopped'), STOP_TIMEOUT_MS);
+      }
     },
   };
 }
