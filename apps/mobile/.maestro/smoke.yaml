@@ -34,5 +34,8 @@ name: First launch to directions
 - launchApp
 - tapOn: Search again for good ramen nearby
 - tapOn: '1\. .+'
+
+# The maps app replaces Detail and its opening hours.
+- assertVisible: 'Today, .+|.*Check before you go'
 - tapOn: Directions
-- assertNotVisible: 'Today, .+'
+- assertNotVisible: 'Today, .+|.*Check before you go'
