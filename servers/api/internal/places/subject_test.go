@@ -161,6 +161,7 @@ func TestMisspelledNames(t *testing.T) {
 		{"an exact name hides similar names", "marlowe", []string{"Marlowe"}},
 		{"no two edits in a name of medium length", "kalumoki", nil},
 		{"no edit in a short name", "noku", nil},
+		{"no edit in a name that sounds short", "nockey", nil},
 		{"no edit of the initial", "balamakis", nil},
 	})
 }

@@ -62,9 +62,14 @@ func countPrefixEdits(textKey, name string) int {
 	return editCount
 }
 
-// countEdits returns tooManyEdits when the keys differ by more than a typo.
+// countEdits compares the keys as they are spelled and as they sound.
 func countEdits(textKey, nameKey string) int {
-	editCount := edlib.OSADamerauLevenshteinDistance(foldSpelling(textKey), foldSpelling(nameKey))
+	return min(countLetterEdits(textKey, nameKey), countLetterEdits(foldSpelling(textKey), foldSpelling(nameKey)))
+}
+
+// countLetterEdits returns tooManyEdits when the keys differ by more than a typo.
+func countLetterEdits(textKey, nameKey string) int {
+	editCount := edlib.OSADamerauLevenshteinDistance(textKey, nameKey)
 	if editCount > getMaxEditCount(textKey, nameKey) {
 		return tooManyEdits
 	}
