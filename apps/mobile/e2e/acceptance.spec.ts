@@ -3,6 +3,8 @@ import { buildAppleMapsUrl, test } from './results';
 
 const CHICAGO = { lat: 41.89, lng: -87.634 };
 const MARFA = { lat: 30.3095, lng: -104.0206 };
+/** An offset in the row of the radius slider. */
+const SLIDER_TRACK_START = { x: 18, y: 64 };
 
 test.describe('with every permission granted', () => {
   test.beforeEach(async ({ phone }) => {
@@ -113,7 +115,7 @@ test('"Widen search" doubles a 1 km radius and searches again', async ({ page, p
   await phone.installApp({ state: { position: MARFA } });
   await phone.completeOnboarding();
   await phone.pressButton('Settings');
-  await page.getByRole('slider', { name: 'Search radius' }).click({ position: { x: 2, y: 10 } });
+  await page.getByRole('slider', { name: 'Search radius' }).click({ position: SLIDER_TRACK_START });
   await phone.pressButton('Back');
   await phone.sayPhrase('Georgian food');
   await expect(page.getByRole('heading', { name: 'No matches nearby' })).toBeVisible();
