@@ -7,13 +7,13 @@ import (
 )
 
 const (
-	// maximumValueLength is four times OpenStreetMap's limit, for values with full day names.
-	maximumValueLength = 1020
+	// maxValueLength is four times OpenStreetMap's limit, for values with full day names.
+	maxValueLength = 1020
 	// typicalTokenCount is a constant capacity, which keeps the tokens of most values on the stack.
 	typicalTokenCount = 48
-	// maximumHour allows the grammar's times past midnight, such as 26:00.
-	maximumHour = 48
-	noonMinute  = 12 * MinutesPerHour
+	// maxHour allows the grammar's times past midnight, such as 26:00.
+	maxHour    = 48
+	noonMinute = 12 * MinutesPerHour
 )
 
 // ErrAlwaysClosed reports a value, such as "closed", that declares every day closed.
@@ -23,8 +23,8 @@ var ErrAlwaysClosed = errors.New("closed on every day")
 // single dates. It returns an error when the value leaves any part of an ordinary week uncertain:
 // seasons, open ends ("18:00+"), days without times, or conditions in comments.
 func Parse(value string) (Schedule, error) {
-	if len(value) > maximumValueLength {
-		return nil, fmt.Errorf("value has %d bytes, and the limit is %d", len(value), maximumValueLength)
+	if len(value) > maxValueLength {
+		return nil, fmt.Errorf("value has %d bytes, and the limit is %d", len(value), maxValueLength)
 	}
 	tokens, err := appendTokens(make([]token, 0, typicalTokenCount), value)
 	if err != nil {

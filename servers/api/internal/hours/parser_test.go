@@ -86,6 +86,7 @@ func TestParseIgnoresHolidays(t *testing.T) {
 		{"holiday in a list", "Su,PH 10:00-14:00", "Su 10:00-14:00"},
 		{"weekday during school holidays", "Mo 09:00-17:00; SH Mo 10:00-12:00", "Mo 09:00-17:00"},
 		{"uncertain holiday", `Mo 09:00-17:00; PH 11:00+ "call us"`, "Mo 09:00-17:00"},
+		{"one weekday of a month", "Mo 09:00-17:00; Nov Th[4] off; May Mo[-1] off", "Mo 09:00-17:00"},
 		{"dates", "Mo 09:00-17:00; Jul 4,Dec 24-26 off; Dec 31 09:00-12:00", "Mo 09:00-17:00"},
 	})
 }

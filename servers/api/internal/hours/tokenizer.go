@@ -48,8 +48,8 @@ var (
 		':': tokenFiller, '.': tokenFiller,
 	}
 
-	// datePattern matches days within one month, such as "dec 24" and "dec 24-26".
-	datePattern = regexp.MustCompile(`^((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec) ?\d\d?(?:-\d\d?)?)(?:[ ,]|: )`)
+	// datePattern matches days within one month, such as "dec 24", "dec 24-26" and "nov th[4]".
+	datePattern = regexp.MustCompile(`^((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec) ?(?:\d\d?(?:-\d\d?)?|[a-z]{2}\[-?\d\]))(?:[ ,]|: )`)
 )
 
 func buildTokensByWord() map[string]token {
@@ -145,7 +145,7 @@ func scanTime(text string) token {
 	}
 	hour, hourError := strconv.Atoi(hourText)
 	minute, minuteError := strconv.Atoi(minuteText)
-	if hourError != nil || minuteError != nil || hour > maximumHour || minute >= MinutesPerHour {
+	if hourError != nil || minuteError != nil || hour > maxHour || minute >= MinutesPerHour {
 		return token{}
 	}
 
