@@ -10,7 +10,7 @@ import (
 	"unicode"
 )
 
-const maximumTitleLineCount = 50
+const maxTitleLineCount = 50
 
 type column int
 
@@ -110,13 +110,13 @@ func findHeader(prefix string, columnMapping map[string]string) (csvHeader, erro
 			}
 		}
 		byteOffset += len(line)
-		if lineOffset++; lineOffset > maximumTitleLineCount {
+		if lineOffset++; lineOffset > maxTitleLineCount {
 			break
 		}
 	}
 	missing := closest.listMissing(expectedColumns)[0]
-	return csvHeader{}, newInvalidFileError("the CSV header has no %s column; name it %s, or give a column mapping",
-		missing, strings.Join(headers[missing], " or "))
+	return csvHeader{}, newInvalidFileError("the CSV header has no %s column; name it %q, or pass --column %[1]s=HEADER",
+		missing, headers[missing][0])
 }
 
 // applyColumnMapping returns the headers to look for, and the columns that the file must have.

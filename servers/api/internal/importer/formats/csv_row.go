@@ -23,7 +23,7 @@ var validTimeZones sync.Map
 
 // rowConverter converts CSV rows to records.
 type rowConverter struct {
-	fieldParser
+	*fieldParser
 	header *csvHeader
 	// cells is the current row.
 	cells []string
@@ -138,7 +138,7 @@ func (c *rowConverter) parseNumbers(record *Record) *rejection {
 		}
 	}
 	// Exports give a restaurant without reviews the rating 0.
-	if record.Rating != nil && *record.Rating == 0 && record.ReviewCount != nil && *record.ReviewCount == 0 {
+	if record.Rating != nil && *record.Rating == 0 && (record.ReviewCount == nil || *record.ReviewCount == 0) {
 		record.Rating = nil
 	}
 	return nil

@@ -49,6 +49,7 @@ func TestCSVReadsReviewCounts(t *testing.T) {
 
 func TestCSVTreatsRatingZeroWithoutReviewsAsUnknown(t *testing.T) {
 	assert.Nil(t, readOnlyRecord(t, "name,lat,lng,rating,review_count\nLuca,1,2,0,0\n").Rating)
+	assert.Nil(t, readOnlyRecord(t, buildCSV("rating", "0")).Rating)
 }
 
 func TestCSVCombinesTheColumnsOfTypes(t *testing.T) {

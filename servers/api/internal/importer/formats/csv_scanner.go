@@ -13,17 +13,10 @@ import (
 	"golang.org/x/text/transform"
 )
 
-// maximumRowLength keeps an unclosed quote from pulling the rest of a file into memory.
-const maximumRowLength = 1 << 20
+// maxRowLength keeps an unclosed quote from pulling the rest of a file into memory.
+const maxRowLength = 1 << 20
 
 var errRowTooLong = errors.New("row is too long")
-
-// csvRow is a data row. It is skipped when reason is set.
-type csvRow struct {
-	lineNumber int
-	cells      []string
-	reason     *rejection
-}
 
 // rowScanner streams the data rows of a CSV file.
 type rowScanner struct {
@@ -66,22 +59,6 @@ func convertCarriageReturns(text io.Reader) *bufio.Reader {
 	})), readBufferSize)
 }
 
-// readRows returns up to maximumCount rows, and none at the end of the file.
-func (s *rowScanner) readRows(maximumCount int) ([]csvRow, error) {
-	rows := make([]csvRow, 0, maximumCount)
-	for len(rows) < maximumCount {
-		cells, reason, err := s.readRow()
-		if errors.Is(err, io.EOF) {
-			return rows, s.checkLastRow()
-		}
-		if err != nil {
-			return nil, err
-		}
-		rows = append(rows, csvRow{s.lineNumber, cells, reason})
-	}
-	return rows, nil
-}
-
 // readRow returns the next row that is neither empty nor the header, or the reason for skipping it.
 func (s *rowScanner) readRow() ([]string, *rejection, error) {
 	for {
@@ -122,7 +99,7 @@ func (s *rowScanner) classifyRowError(err error) (*rejection, error) {
 	case isParseError:
 		return nil, newInvalidFileError("a quoted value on line %d is not closed correctly; the file is truncated or malformed", s.lineNumber)
 	case errors.Is(err, errRowTooLong):
-		return nil, newInvalidFileError("the row after line %d exceeds %d bytes; check it for an unclosed quote", s.lineNumber, maximumRowLength)
+		return nil, newInvalidFileError("the row after line %d exceeds %d bytes; check it for an unclosed quote", s.lineNumber, maxRowLength)
 	default:
 		return nil, classifyReadError(err)
 	}
@@ -141,7 +118,7 @@ func isEmptyRow(cells []string) bool {
 	return !slices.ContainsFunc(cells, func(cell string) bool { return strings.TrimSpace(cell) != "" })
 }
 
-// rowLimitReader fails when rowLength, which its user resets for each row, exceeds maximumRowLength.
+// rowLimitReader fails when rowLength, which its user resets for each row, exceeds maxRowLength.
 type rowLimitReader struct {
 	source    io.Reader
 	rowLength int
@@ -149,7 +126,7 @@ type rowLimitReader struct {
 }
 
 func (r *rowLimitReader) Read(buffer []byte) (int, error) {
-	if r.rowLength > maximumRowLength {
+	if r.rowLength > maxRowLength {
 		return 0, errRowTooLong
 	}
 	count, err := r.source.Read(buffer)

@@ -47,13 +47,10 @@ func (p *fieldParser) parseOptionalText(fieldName, value string, normalize func(
 }
 
 func (p *fieldParser) ignoreValue(fieldName, value string) {
-	p.addIgnoredField(ignoredField{name: fieldName, valueCount: 1, firstValue: cleanText(value)})
-}
-
-func (p *fieldParser) addIgnoredField(added ignoredField) {
-	if index := slices.IndexFunc(p.ignoredFields, func(field ignoredField) bool { return field.name == added.name }); index >= 0 {
-		p.ignoredFields[index].valueCount += added.valueCount
-	} else {
-		p.ignoredFields = append(p.ignoredFields, added)
+	index := slices.IndexFunc(p.ignoredFields, func(field ignoredField) bool { return field.name == fieldName })
+	if index < 0 {
+		index = len(p.ignoredFields)
+		p.ignoredFields = append(p.ignoredFields, ignoredField{name: fieldName, firstValue: cleanText(value)})
 	}
+	p.ignoredFields[index].valueCount++
 }

@@ -34,7 +34,7 @@ func readJSON(ctx context.Context, file *inputFile, output *emitter) error {
 			return newInvalidFileError(`the JSON object has neither "elements" (Overpass) nor "features" (GeoJSON)`)
 		}
 		return err
-	}, output)
+	}, outlineBatchSize, output)
 }
 
 // jsonDocument streams one top-level JSON object.

@@ -10,9 +10,9 @@ import (
 )
 
 const (
-	digits            = "0123456789"
-	maximumRating     = 5
-	maximumPriceLevel = 4
+	digits        = "0123456789"
+	maxRating     = 5
+	maxPriceLevel = 4
 )
 
 // groupedIntegerPattern matches "1,234", "1.234" and "1 234", with or without a zero fraction.
@@ -29,7 +29,7 @@ func parseDecimal(text string) (value float64, isValid bool) {
 // parseRating reads "4.5", "4,5" or "4.5/5". It returns nil for any other text.
 func parseRating(text string) *float64 {
 	rating, isValid := parseDecimal(strings.TrimSuffix(text, "/5"))
-	if !isValid || rating < 0 || rating > maximumRating {
+	if !isValid || rating < 0 || rating > maxRating {
 		return nil
 	}
 	return &rating
@@ -56,7 +56,7 @@ func parsePriceLevel(text string) *int {
 	if level == nil {
 		level = parseCount(text)
 	}
-	if level == nil || *level < 1 || *level > maximumPriceLevel {
+	if level == nil || *level < 1 || *level > maxPriceLevel {
 		return nil
 	}
 	return level
@@ -66,7 +66,7 @@ func parsePriceLevel(text string) *int {
 func parseCurrencySigns(text string) *int {
 	level := utf8.RuneCountInString(text)
 	hasOtherCharacter := strings.ContainsFunc(text, func(character rune) bool { return !unicode.Is(unicode.Sc, character) })
-	if hasOtherCharacter || level < 1 || level > maximumPriceLevel {
+	if hasOtherCharacter || level < 1 || level > maxPriceLevel {
 		return nil
 	}
 	return &level

@@ -9,17 +9,18 @@ import (
 )
 
 const (
-	// elementPassCount is the number of passes that readElements makes at most.
-	elementPassCount = 4
-	// maximumChildCount bounds the memory per outline. That many evenly spaced nodes locate a building.
-	maximumChildCount = 4
+	// elementPassCount is the number of passes that readElements makes for one batch of outlines.
+	elementPassCount = 5
+	// outlineBatchSize bounds the memory for locating outlines. Each further batch takes four passes.
+	outlineBatchSize = 150_000
+	// maxChildCount bounds the memory per outline. That many evenly spaced nodes locate a building.
+	maxChildCount = 4
 )
 
 // element is a node, way or relation of a PBF or Overpass file.
 type element struct {
-	elementType osm.Type
-	id          int64
-	tags        tags
+	elementKey
+	tags tags
 	// center is nil when the element only refers to its children.
 	center   *orb.Point
 	children children
@@ -40,10 +41,14 @@ func (c *children) addMember(memberType osm.Type, id int64) {
 	}
 }
 
-// elementFilter selects the elements of a pass. It may run on several goroutines, during visits.
-type elementFilter func(elementType osm.Type, id int64, hasRelevantTag bool) bool
+// elementFilter selects the elements of a pass.
+type elementFilter struct {
+	types []osm.Type
+	// matches may run on several goroutines, during visits.
+	matches func(key elementKey, hasRelevantTag bool) bool
+}
 
-// elementScanner streams a file once, and visits the elements that filter selects.
+// elementScanner streams a file once, and visits the elements that filter selects, in any order.
 type elementScanner func(filter elementFilter, visit func(element) error) error
 
 type elementKey struct {
@@ -52,34 +57,59 @@ type elementKey struct {
 }
 
 // readElements emits the venues and landmarks of a file. Ways and relations without coordinates
-// take further passes, so that only their own nodes are ever held in memory.
-func readElements(scan elementScanner, output *emitter) error {
-	outlines := outlineIndex{pending: map[elementKey]children{}}
-	isRelevant := func(_ osm.Type, _ int64, hasRelevantTag bool) bool { return hasRelevantTag }
-	err := scan(isRelevant, func(current element) error {
+// take further passes, so that only the nodes of batchSize outlines are ever held in memory.
+func readElements(scan elementScanner, batchSize int, output *emitter) error {
+	var outlineKeys []elementKey
+	relevantElements := elementFilter{
+		types:   []osm.Type{osm.TypeNode, osm.TypeWay, osm.TypeRelation},
+		matches: func(_ elementKey, hasRelevantTag bool) bool { return hasRelevantTag },
+	}
+	err := scan(relevantElements, func(current element) error {
 		if current.center != nil || len(current.children.nodeIDs)+len(current.children.wayIDs) == 0 {
 			return output.emitElement(current)
 		}
-		outlines.pending[current.getKey()] = children{sampleIDs(current.children.nodeIDs), sampleIDs(current.children.wayIDs)}
+		outlineKeys = append(outlineKeys, current.elementKey)
 		return nil
 	})
-	if err != nil || len(outlines.pending) == 0 {
+	if err != nil {
 		return err
 	}
-	if err := outlines.loadMemberWays(scan); err != nil {
-		return err
+	for keys := range slices.Chunk(outlineKeys, batchSize) {
+		if err := readOutlines(scan, keys, output); err != nil {
+			return err
+		}
 	}
-	if err := outlines.loadNodes(scan); err != nil {
-		return err
-	}
-	return scan(outlines.isPending, func(current element) error {
-		current.center = outlines.computeCenter(current.getKey())
-		return output.emitElement(current)
-	})
+	return nil
 }
 
-func (e element) getKey() elementKey {
-	return elementKey{e.elementType, e.id}
+func readOutlines(scan elementScanner, keys []elementKey, output *emitter) error {
+	indexByKey := make(map[elementKey]int, len(keys))
+	for index, key := range keys {
+		indexByKey[key] = index
+	}
+	filter := elementFilter{types: []osm.Type{osm.TypeWay, osm.TypeRelation}, matches: func(key elementKey, hasRelevantTag bool) bool {
+		_, isInBatch := indexByKey[key]
+		return isInBatch && hasRelevantTag
+	}}
+	outlines := make([]children, len(keys))
+	err := scan(filter, func(outline element) error {
+		outlines[indexByKey[outline.elementKey]] = children{sampleIDs(outline.children.nodeIDs), sampleIDs(outline.children.wayIDs)}
+		return nil
+	})
+	if err != nil {
+		return err
+	}
+	if err := addMemberWayNodes(scan, outlines); err != nil {
+		return err
+	}
+	centers, err := locateOutlines(scan, outlines)
+	if err != nil {
+		return err
+	}
+	return scan(filter, func(outline element) error {
+		outline.center = centers[indexByKey[outline.elementKey]]
+		return output.emitElement(outline)
+	})
 }
 
 func (e *emitter) emitElement(source element) error {
@@ -87,97 +117,78 @@ func (e *emitter) emitElement(source element) error {
 	return e.emitFeature(feature{sourceID: sourceID, position: sourceID, tags: source.tags, center: source.center})
 }
 
-// outlineIndex locates the ways and relations that have no coordinates of their own.
-type outlineIndex struct {
-	pending        map[elementKey]children
-	nodeIDsByWayID map[int64][]int64
-	// nodeIDs is sorted, and points is parallel to it. A map would take several times the memory.
-	nodeIDs []int64
-	points  []orb.Point
-}
-
-func (o *outlineIndex) isPending(elementType osm.Type, id int64, hasRelevantTag bool) bool {
-	if !hasRelevantTag {
-		return false
+// addMemberWayNodes adds the nodes of each relation's ways to its own.
+func addMemberWayNodes(scan elementScanner, outlines []children) error {
+	var wayIDs []int64
+	for _, outline := range outlines {
+		wayIDs = append(wayIDs, outline.wayIDs...)
 	}
-	_, isPending := o.pending[elementKey{elementType, id}]
-	return isPending
-}
-
-func (o *outlineIndex) loadMemberWays(scan elementScanner) error {
-	wayIDs := o.collectIDs(func(outline children) []int64 { return outline.wayIDs })
-	o.nodeIDsByWayID = make(map[int64][]int64, len(wayIDs))
-	return scanByID(scan, osm.TypeWay, wayIDs, func(_ int, way element) {
-		o.nodeIDsByWayID[way.id] = sampleIDs(way.children.nodeIDs)
-	})
-}
-
-func (o *outlineIndex) loadNodes(scan elementScanner) error {
-	o.nodeIDs = o.collectIDs(o.listNodeIDs)
-	o.points = make([]orb.Point, len(o.nodeIDs))
-	return scanByID(scan, osm.TypeNode, o.nodeIDs, func(index int, node element) {
-		if node.center != nil {
-			o.points[index] = *node.center
+	getNodeIDs, err := loadByID(scan, osm.TypeWay, wayIDs, func(way element) []int64 { return sampleIDs(way.children.nodeIDs) })
+	if err != nil {
+		return err
+	}
+	for index, outline := range outlines {
+		for _, wayID := range outline.wayIDs {
+			outlines[index].nodeIDs = append(outlines[index].nodeIDs, getNodeIDs(wayID)...)
 		}
-	})
+	}
+	return nil
 }
 
-// collectIDs returns the sorted, distinct results of listIDs for all pending outlines.
-func (o *outlineIndex) collectIDs(listIDs func(children) []int64) []int64 {
-	var ids []int64
-	for _, outline := range o.pending {
-		ids = append(ids, listIDs(outline)...)
+// locateOutlines uses the nodes that the file has: an extract omits those beyond its border.
+func locateOutlines(scan elementScanner, outlines []children) ([]*orb.Point, error) {
+	var nodeIDs []int64
+	for _, outline := range outlines {
+		nodeIDs = append(nodeIDs, outline.nodeIDs...)
 	}
+	getPoint, err := loadByID(scan, osm.TypeNode, nodeIDs, func(node element) *orb.Point { return node.center })
+	if err != nil {
+		return nil, err
+	}
+	centers := make([]*orb.Point, len(outlines))
+	for index, outline := range outlines {
+		var points orb.MultiPoint
+		for _, nodeID := range outline.nodeIDs {
+			if point := getPoint(nodeID); point != nil {
+				points = append(points, *point)
+			}
+		}
+		centers[index] = computeCenter(points)
+	}
+	return centers, nil
+}
+
+// loadByID reads one value from each element in ids, and returns a function that looks it up by ID.
+// It keeps the values in a slice, because a map would take several times the memory.
+func loadByID[Value any](scan elementScanner, elementType osm.Type, ids []int64, getValue func(element) Value) (func(id int64) Value, error) {
 	slices.Sort(ids)
-	return slices.Compact(ids)
-}
-
-// scanByID visits the elements of expectedType that are in sortedIDs, each with its index there.
-func scanByID(scan elementScanner, expectedType osm.Type, sortedIDs []int64, visit func(index int, found element)) error {
-	if len(sortedIDs) == 0 {
-		return nil
+	values := make([]Value, len(ids))
+	findValue := func(id int64) Value {
+		index, _ := slices.BinarySearch(ids, id)
+		return values[index]
 	}
-	filter := func(elementType osm.Type, id int64, _ bool) bool {
-		if elementType != expectedType {
-			return false
-		}
-		_, isFound := slices.BinarySearch(sortedIDs, id)
+	if len(ids) == 0 {
+		return findValue, nil
+	}
+	filter := elementFilter{types: []osm.Type{elementType}, matches: func(key elementKey, _ bool) bool {
+		_, isFound := slices.BinarySearch(ids, key.id)
 		return isFound
-	}
-	return scan(filter, func(found element) error {
-		index, _ := slices.BinarySearch(sortedIDs, found.id)
-		visit(index, found)
+	}}
+	return findValue, scan(filter, func(found element) error {
+		index, _ := slices.BinarySearch(ids, found.id)
+		values[index] = getValue(found)
 		return nil
 	})
 }
 
-func (o *outlineIndex) listNodeIDs(outline children) []int64 {
-	nodeIDs := slices.Clone(outline.nodeIDs)
-	for _, wayID := range outline.wayIDs {
-		nodeIDs = append(nodeIDs, o.nodeIDsByWayID[wayID]...)
-	}
-	return nodeIDs
-}
-
-// computeCenter uses the nodes that the file has: an extract omits those beyond its border.
-func (o *outlineIndex) computeCenter(key elementKey) *orb.Point {
-	var points orb.MultiPoint
-	for _, nodeID := range o.listNodeIDs(o.pending[key]) {
-		if index, _ := slices.BinarySearch(o.nodeIDs, nodeID); o.points[index] != (orb.Point{}) {
-			points = append(points, o.points[index])
-		}
-	}
-	return computeCenter(points)
-}
-
-// sampleIDs returns at most maximumChildCount evenly spaced items of ids.
+// sampleIDs returns at most maxChildCount evenly spaced items of ids.
 func sampleIDs(ids []int64) []int64 {
-	if len(ids) <= maximumChildCount {
+	if len(ids) <= maxChildCount {
 		return ids
 	}
-	sample := make([]int64, maximumChildCount)
+	sample := make([]int64, maxChildCount)
 	for index := range sample {
-		sample[index] = ids[index*len(ids)/maximumChildCount]
+		sample[index] = ids[index*len(ids)/maxChildCount]
 	}
 	return sample
 }

@@ -1,6 +1,7 @@
 package formats
 
 import (
+	"slices"
 	"strings"
 
 	"github.com/paulmach/orb"
@@ -16,14 +17,14 @@ type overpassPoint struct {
 // overpassElement covers the output modes "body", "center", "bb" and "geom".
 type overpassElement struct {
 	overpassPoint
-	Type     osm.Type          `json:"type"`
-	ID       int64             `json:"id"`
-	Tags     map[string]string `json:"tags"`
-	Center   overpassPoint     `json:"center"`
-	Bounds   *osm.Bounds       `json:"bounds"`
-	Geometry []overpassPoint   `json:"geometry"`
-	Nodes    []int64           `json:"nodes"`
-	Members  []overpassMember  `json:"members"`
+	Type     osm.Type         `json:"type"`
+	ID       int64            `json:"id"`
+	Tags     tags             `json:"tags"`
+	Center   overpassPoint    `json:"center"`
+	Bounds   *osm.Bounds      `json:"bounds"`
+	Geometry []overpassPoint  `json:"geometry"`
+	Nodes    []int64          `json:"nodes"`
+	Members  []overpassMember `json:"members"`
 }
 
 type overpassMember struct {
@@ -35,20 +36,19 @@ type overpassMember struct {
 
 func (d *jsonDocument) readOverpassElements(filter elementFilter, visit func(element) error) error {
 	return d.readRecordArray(func() error {
-		var decoded overpassElement
+		decoded := overpassElement{Type: osm.TypeNode}
 		if err := d.decodeValue(&decoded); err != nil {
 			return err
 		}
-		elementTags := tags(decoded.Tags)
-		if !filter(decoded.Type, decoded.ID, elementTags.isRelevant()) {
+		key := elementKey{decoded.Type, decoded.ID}
+		if !slices.Contains(filter.types, decoded.Type) || !filter.matches(key, decoded.Tags.isRelevant()) {
 			return nil
 		}
 		converted := element{
-			elementType: osm.Type(cleanText(string(decoded.Type))),
-			id:          decoded.ID,
-			tags:        elementTags,
-			center:      computeCenter(decoded.listPoints()),
-			children:    children{nodeIDs: decoded.Nodes},
+			elementKey: key,
+			tags:       decoded.Tags,
+			center:     computeCenter(decoded.listPoints()),
+			children:   children{nodeIDs: decoded.Nodes},
 		}
 		for _, member := range decoded.Members {
 			converted.children.addMember(member.Type, member.Ref)

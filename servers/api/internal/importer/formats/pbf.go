@@ -2,6 +2,7 @@ package formats
 
 import (
 	"bytes"
+	"cmp"
 	"context"
 	"encoding/binary"
 	"io"
@@ -12,8 +13,11 @@ import (
 	"github.com/paulmach/osm/osmpbf"
 )
 
-// maximumDecoderCount bounds memory, because each decoder holds decompressed blocks.
-const maximumDecoderCount = 4
+const (
+	// maxDecoderCount bounds memory, because each decoder holds a decompressed block.
+	maxDecoderCount    = 4
+	elementQueueLength = 1000
+)
 
 // pbfSignature is the start of the first block's header: its type, then the key of its data size.
 const pbfSignature = "\x0a\x09OSMHeader\x18"
@@ -44,35 +48,59 @@ func readPBF(ctx context.Context, file *inputFile, prefix []byte, output *emitte
 	file.passCount = elementPassCount
 	return readElements(func(filter elementFilter, visit func(element) error) error {
 		return scanPBF(ctx, file, filter, visit)
-	}, output)
+	}, outlineBatchSize, output)
 }
 
 func scanPBF(ctx context.Context, file *inputFile, filter elementFilter, visit func(element) error) error {
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+	elements := make(chan element, elementQueueLength)
+	var decodeErr, visitErr error
+	go func() {
+		defer close(elements)
+		decodeErr = decodePBF(ctx, file, filter, elements)
+	}()
+	for current := range elements {
+		if visitErr != nil {
+			cancel()
+			continue // The decoders can only stop while the queue drains.
+		}
+		visitErr = visit(current)
+		file.reportProgress()
+	}
+	return cmp.Or(visitErr, decodeErr)
+}
+
+// decodePBF sends the elements that filter selects. It takes them from the scanner's filter
+// callbacks, because the scanner would queue about 150,000 accepted objects, in 150 MB.
+func decodePBF(ctx context.Context, file *inputFile, filter elementFilter, elements chan<- element) error {
 	stream, err := file.openStream(ctx)
 	if err != nil {
 		return err
 	}
 	// Cancellation arrives through stream, because osmpbf's own cancellation has a data race.
-	scanner := osmpbf.New(context.WithoutCancel(ctx), stream, min(runtime.GOMAXPROCS(0), maximumDecoderCount))
+	scanner := osmpbf.New(context.WithoutCancel(ctx), stream, min(runtime.GOMAXPROCS(0), maxDecoderCount))
 	defer scanner.Close()
 	// scanner.Close waits for a read error, so stream must close first.
 	defer stream.Close()
 
-	scanner.FilterNode = func(node *osm.Node) bool {
-		return filter(osm.TypeNode, int64(node.ID), containsRelevantTag(node.Tags))
-	}
-	scanner.FilterWay = func(way *osm.Way) bool {
-		return filter(osm.TypeWay, int64(way.ID), containsRelevantTag(way.Tags))
-	}
-	scanner.FilterRelation = func(relation *osm.Relation) bool {
-		return filter(osm.TypeRelation, int64(relation.ID), containsRelevantTag(relation.Tags))
-	}
-	for scanner.Scan() {
-		if err := visit(convertPBFObject(scanner.Object())); err != nil {
-			return err
+	sendObject := func(key elementKey, objectTags osm.Tags, object osm.Object) (isAccepted bool) {
+		if filter.matches(key, containsRelevantTag(objectTags)) {
+			elements <- convertPBFObject(key, objectTags, object)
 		}
-		file.reportProgress()
+		return false
 	}
+	scanner.FilterNode = func(node *osm.Node) bool {
+		return sendObject(elementKey{osm.TypeNode, int64(node.ID)}, node.Tags, node)
+	}
+	scanner.FilterWay = func(way *osm.Way) bool { return sendObject(elementKey{osm.TypeWay, int64(way.ID)}, way.Tags, way) }
+	scanner.FilterRelation = func(relation *osm.Relation) bool {
+		return sendObject(elementKey{osm.TypeRelation, int64(relation.ID)}, relation.Tags, relation)
+	}
+	scanner.SkipNodes = !slices.Contains(filter.types, osm.TypeNode)
+	scanner.SkipWays = !slices.Contains(filter.types, osm.TypeWay)
+	scanner.SkipRelations = !slices.Contains(filter.types, osm.TypeRelation)
+	scanner.Scan() // No object is accepted, so it returns at the end of the file.
 	return classifyReadError(scanner.Err())
 }
 
@@ -80,18 +108,17 @@ func containsRelevantTag(objectTags osm.Tags) bool {
 	return slices.ContainsFunc(objectTags, func(tag osm.Tag) bool { return isRelevantTag(tag.Key, tag.Value) })
 }
 
-func convertPBFObject(object osm.Object) element {
-	var converted element
+// convertPBFObject copies object, whose memory the scanner reuses.
+func convertPBFObject(key elementKey, objectTags osm.Tags, object osm.Object) element {
+	converted := element{elementKey: key, tags: objectTags.Map()}
 	switch object := object.(type) {
 	case *osm.Node:
-		converted = element{elementType: osm.TypeNode, id: int64(object.ID), tags: object.Tags.Map(), center: new(object.Point())}
+		converted.center = new(object.Point())
 	case *osm.Way:
-		converted = element{elementType: osm.TypeWay, id: int64(object.ID), tags: object.Tags.Map()}
 		for _, node := range object.Nodes {
 			converted.children.addMember(osm.TypeNode, int64(node.ID))
 		}
 	case *osm.Relation:
-		converted = element{elementType: osm.TypeRelation, id: int64(object.ID), tags: object.Tags.Map()}
 		for _, member := range object.Members {
 			converted.children.addMember(member.Type, member.Ref)
 		}

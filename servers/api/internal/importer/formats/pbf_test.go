@@ -1,6 +1,8 @@
 package formats
 
 import (
+	"errors"
+	"slices"
 	"testing"
 
 	"github.com/paulmach/osm"
@@ -40,6 +42,35 @@ func TestPBFLocatesAWayThatCrossesTheBorderOfTheExtract(t *testing.T) {
 func TestPBFSkipsAWayWithoutItsNodes(t *testing.T) {
 	content := encodePBF(&osm.Way{ID: 3, Nodes: outlineNodes, Tags: cafeTags})
 	assert.Equal(t, SkippedRecord{Position: "way/3", Cause: CauseMissingCoordinates}, readOnlySkippedRecord(t, content))
+}
+
+func TestPBFLocatesTheOutlinesOfEveryBatch(t *testing.T) {
+	file, err := newInputFile(writeFile(t, encodePBF(southwestNode, northeastNode,
+		&osm.Way{ID: 3, Nodes: osm.WayNodes{{ID: 1}}, Tags: cafeTags},
+		&osm.Way{ID: 4, Nodes: osm.WayNodes{{ID: 2}}, Tags: cafeTags})), nil)
+	require.NoError(t, err)
+	scan := func(filter elementFilter, visit func(element) error) error {
+		return scanPBF(t.Context(), file, filter, visit)
+	}
+	sink := &recordingSink{}
+
+	require.NoError(t, readElements(scan, 1, &emitter{sink: sink}))
+
+	latBySourceID := map[string]float64{}
+	for _, record := range sink.records {
+		latBySourceID[record.SourceID] = record.Lat
+	}
+	assert.InDeltaMapValues(t, map[string]float64{"way/3": southwestNode.Lat, "way/4": northeastNode.Lat}, latBySourceID, 1e-7)
+}
+
+func TestPBFStopsAtAnErrorOfTheSinkWhileItsQueueIsFull(t *testing.T) {
+	content := encodePBF(slices.Repeat([]osm.Object{cafeNode}, 3*elementQueueLength)...)
+	sink := &recordingSink{addError: errors.New("connection lost")}
+
+	_, err := ReadFile(t.Context(), writeFile(t, content), Options{}, sink)
+
+	require.Equal(t, sink.addError, err)
+	assert.Len(t, sink.records, 1)
 }
 
 func TestPBFReadsLandmarks(t *testing.T) {

@@ -79,7 +79,7 @@ func TestReadFileNamesTheCauseOfARefusal(t *testing.T) {
 		{"CSV without coordinates", "name,city\nLuca,Boston\n", "no lat column"},
 		{"CSV with a repeated column", "name,lat,lng,Name\nLuca,1,2,Ember\n", `"name" in columns 1 and 4`},
 		{"CSV with an unclosed quote", "name,lat,lng\nLuca,1,2\n\"Ember,1,2\nOwl,1,2\n", "line 3"},
-		{"CSV with an endless row", "name,lat,lng\n\"" + strings.Repeat("x", 2*maximumRowLength), "row after line 1 exceeds"},
+		{"CSV with an endless row", "name,lat,lng\n\"" + strings.Repeat("x", 2*maxRowLength), "row after line 1 exceeds"},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {
 			_, err := readWithOptions(t, testCase.content, Options{})

@@ -13,24 +13,24 @@ import (
 
 // The app sends names and types back to POST /interpret, so they must fit PlaceSummary in openapi.yaml.
 const (
-	maximumTextLength = 200
-	maximumTypeLength = 100
-	maximumTypeCount  = 30
+	maxTextLength = 200
+	maxTypeLength = 100
+	maxTypeCount  = 30
 )
 
 const (
-	maximumWebsiteLength = 2000
-	minimumPhoneDigits   = 5
-	// maximumPhoneDigits is the 15 digits of E.164, an international prefix and a trunk prefix.
-	maximumPhoneDigits = 18
+	maxWebsiteLength = 2000
+	minPhoneDigits   = 5
+	// maxPhoneDigits is the 15 digits of E.164, an international prefix and a trunk prefix.
+	maxPhoneDigits = 18
 )
 
-// cleanText returns value as one line of at most maximumTextLength, without control characters.
+// cleanText returns value as one line of at most maxTextLength, without control characters.
 func cleanText(value string) string {
 	if !isPlainASCII(value) {
 		value = strings.Join(strings.FieldsFunc(strings.ToValidUTF8(value, ""), isInvisible), " ")
 	}
-	return strings.TrimSpace(truncateText(value, maximumTextLength))
+	return strings.TrimSpace(truncateText(value, maxTextLength))
 }
 
 // isPlainASCII reports whether value is printable ASCII without repeated spaces, as most text is.
@@ -47,13 +47,13 @@ func isInvisible(character rune) bool {
 	return unicode.IsControl(character) || unicode.IsSpace(character) || character == '\u200b' || character == '\ufeff'
 }
 
-// truncateText limits value to maximumLength characters.
-func truncateText(value string, maximumLength int) string {
-	if len(value) <= maximumLength {
+// truncateText limits value to maxLength characters.
+func truncateText(value string, maxLength int) string {
+	if len(value) <= maxLength {
 		return value
 	}
 	characters := []rune(value)
-	return string(characters[:min(len(characters), maximumLength)])
+	return string(characters[:min(len(characters), maxLength)])
 }
 
 // splitList yields the lower-case items of a list such as "thai; noodles" or "['thai', 'noodles']".
@@ -74,8 +74,8 @@ func isListSeparator(character rune) bool {
 func parseTypes(value string) []string {
 	var types []string
 	for item := range splitList(value) {
-		if len(types) < maximumTypeCount {
-			types = appendDistinct(types, truncateText(item, maximumTypeLength))
+		if len(types) < maxTypeCount {
+			types = appendDistinct(types, truncateText(item, maxTypeLength))
 		}
 	}
 	return types
@@ -109,7 +109,7 @@ func normalizePhone(value string) string {
 		}
 	}
 	// Spreadsheets rewrite a long number as 1.21256E+10, which loses digits.
-	if digitCount < minimumPhoneDigits || digitCount > maximumPhoneDigits || strings.Contains(value, "E+") {
+	if digitCount < minPhoneDigits || digitCount > maxPhoneDigits || strings.Contains(value, "E+") {
 		return ""
 	}
 	return cleanText(value)
@@ -123,7 +123,7 @@ func normalizeWebsite(value string) string {
 		value = "https://" + value
 	}
 	parsed, err := url.Parse(value)
-	if err != nil || len(value) > maximumWebsiteLength || !utf8.ValidString(value) || strings.ContainsFunc(value, unicode.IsControl) {
+	if err != nil || len(value) > maxWebsiteLength || !utf8.ValidString(value) || strings.ContainsFunc(value, unicode.IsControl) {
 		return ""
 	}
 	isWebScheme := parsed.Scheme == "http" || parsed.Scheme == "https"
