@@ -20,15 +20,15 @@ const largestCitiesQuery = `
 	LIMIT 5`
 
 // nearestCitiesQuery takes its candidates from a planar index, so it also searches from the far
-// side of the antimeridian. A city with fewer than three restaurants is often a misspelled address,
-// and is listed only when there are too few others.
+// side of the antimeridian. The score keeps one metropolis's suburbs from filling the list. A city
+// with fewer than three restaurants is often a misspelled address, and is chosen last.
 const nearestCitiesQuery = `
 	SELECT kind, name, area_name, lat, lng FROM (
 		(SELECT * FROM locations WHERE kind = 'city' AND place_count > 0 ORDER BY point(lng, lat) <-> point(@lng, @lat) LIMIT 100)
 		UNION
 		(SELECT * FROM locations WHERE kind = 'city' AND place_count > 0 ORDER BY point(lng, lat) <-> point(@wrapped_lng, @lat) LIMIT 100)
 	) AS candidate
-	ORDER BY place_count < 3, ` + distanceKmExpression + `
+	ORDER BY place_count < 3, ` + scoreExpression + ` DESC
 	LIMIT 5`
 
 // GetCoverage reports whether the position has restaurants, and lists the nearest cities that do.

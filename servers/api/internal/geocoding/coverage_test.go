@@ -48,6 +48,17 @@ func TestCoverageListsTheNearestCitiesWithAtLeastThreeRestaurants(t *testing.T) 
 	assert.Equal(t, []string{"City 3", "City 2", "City 4", "City 5", "City 6"}, listCityNames(coverage))
 }
 
+func TestCoverageFromAfarListsAMetropolisBeyondItsSuburbs(t *testing.T) {
+	rows := generateCityRows(30, 41.2, -96, "Omaha", "")
+	for index := range 5 {
+		rows += generateCityRows(3, 41.2, -96.2, fmt.Sprint("Suburb ", index), "")
+	}
+
+	coverage := createCityFixture(t, rows).getCoverage(t, seattle)
+
+	assert.Contains(t, listCityNames(coverage), "Omaha")
+}
+
 func TestNearestCityMayLieAcrossTheAntimeridian(t *testing.T) {
 	rows := generateCityRows(1, -18.14, 178.44, "Suva", "")
 	for index := range 150 {

@@ -60,10 +60,19 @@ func extractMentions(restaurants []*formats.Record, landmarks []formats.Landmark
 func newFeature(position geo.Point, address formats.Address, landmark *formats.Landmark) *feature {
 	address.Postcode = strings.ToUpper(address.Postcode)
 	if address.Country == "US" {
-		address.Postcode, _, _ = strings.Cut(address.Postcode, "-") // Drops the suffix of a ZIP+4 code.
+		address.Postcode = normalizeZIPCode(address.Postcode)
 	}
 	address.State = resolveState(address.Country, address.State, address.Postcode, position)
 	return &feature{position: position, address: address, landmark: landmark}
+}
+
+// normalizeZIPCode drops the suffix of a ZIP+4 code, and restores the zero that spreadsheets remove.
+func normalizeZIPCode(postcode string) string {
+	zipCode, _, _ := strings.Cut(postcode, "-")
+	if len(zipCode) == 4 {
+		return "0" + zipCode
+	}
+	return zipCode
 }
 
 func inferStates(features []*feature) {
@@ -108,10 +117,11 @@ func pairWithNearest(features []*feature, isSource func(*feature) bool, visit fu
 }
 
 func (f *feature) listAddressMentions() []location {
-	mentions := []location{
-		f.newMention(kindStreet, f.address.Street),
-		f.newMention(kindPostcode, f.address.Postcode),
-		f.newMention(kindNeighborhood, f.address.Neighborhood),
+	street := f.newMention(kindStreet, f.address.Street)
+	mentions := []location{street, f.newMention(kindPostcode, f.address.Postcode), f.newMention(kindNeighborhood, f.address.Neighborhood)}
+	if shortKey, hasDirection := cutDirection(street.NameKey); hasDirection {
+		street.NameKey = shortKey
+		mentions = append(mentions, street)
 	}
 	// An inferred city is no evidence: it would multiply a neighbor's misspelling.
 	if !f.isCityInferred {

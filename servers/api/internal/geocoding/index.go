@@ -23,12 +23,16 @@ const (
 var Tables = []string{"locations", "city_fragments"}
 
 // IndexUpdate replaces the locations of some tiles. A tile is an area of a few kilometers that the
-// caller defines. Call AddTile for each tile, Flush to limit memory use, and Finish at the end.
+// caller defines. Call WriteBatch until every tile is written, and then Finish.
 type IndexUpdate struct {
 	tx              bulk.Transaction
-	locations       []location
-	cityFragments   []location
 	changedCityKeys map[string]bool
+}
+
+// IndexBatch collects the locations of some tiles. The zero value is empty.
+type IndexBatch struct {
+	locations     []location
+	cityFragments []location
 }
 
 // StartIndexUpdate deletes the locations of tileIDs.
@@ -47,39 +51,36 @@ func StartIndexUpdate(tx bulk.Transaction, tileIDs []int32) (*IndexUpdate, error
 	return update, nil
 }
 
-// AddTile buffers the locations of one tile. Every Country must be a result of ResolveCountry.
-func (u *IndexUpdate) AddTile(tileID int32, restaurants []*formats.Record, landmarks []formats.Landmark) {
+// AddTile adds the locations of one tile. Every Country must be a result of ResolveCountry.
+func (b *IndexBatch) AddTile(tileID int32, restaurants []*formats.Record, landmarks []formats.Landmark) {
 	var localMentions []location
 	for _, mention := range mergeLocations(extractMentions(restaurants, landmarks), isIdentical) {
 		mention.TileID = tileID
 		if mention.Kind == kindCity {
-			u.cityFragments = append(u.cityFragments, mention)
-			u.changedCityKeys[mention.NameKey] = true
+			b.cityFragments = append(b.cityFragments, mention)
 		} else {
 			localMentions = append(localMentions, mention)
 		}
 	}
-	u.locations = append(u.locations, mergeLocations(localMentions, isCompatible)...)
+	b.locations = append(b.locations, mergeLocations(localMentions, isCompatible)...)
 }
 
-// Flush writes the buffered locations.
-func (u *IndexUpdate) Flush() error {
-	locations, cityFragments := u.locations, u.cityFragments
-	u.locations, u.cityFragments = nil, nil
-	if err := u.copyLocations(locations); err != nil {
+// WriteBatch writes the locations of batch.
+func (u *IndexUpdate) WriteBatch(batch IndexBatch) error {
+	for _, fragment := range batch.cityFragments {
+		u.changedCityKeys[fragment.NameKey] = true
+	}
+	if err := u.copyLocations(batch.locations); err != nil {
 		return err
 	}
 	columns := []string{"tile_id", "kind", "name", "name_key", "state", "country", "lat", "lng", "is_mapped", "place_count", "population"}
-	return bulk.Copy(u.tx, "city_fragments", columns, cityFragments, func(l location) []any {
+	return bulk.Copy(u.tx, "city_fragments", columns, batch.cityFragments, func(l location) []any {
 		return []any{l.TileID, string(l.Kind), l.Name, l.NameKey, l.State, l.Country, l.Lat, l.Lng, l.IsMapped, l.PlaceCount, l.Population}
 	})
 }
 
-// Finish flushes, then rebuilds every city that has the name of an added or deleted fragment.
+// Finish rebuilds every city that has the name of an added or deleted fragment.
 func (u *IndexUpdate) Finish() error {
-	if err := u.Flush(); err != nil {
-		return err
-	}
 	for nameKeys := range slices.Chunk(slices.Sorted(maps.Keys(u.changedCityKeys)), cityNameBatchSize) {
 		if err := u.rebuildCities(nameKeys); err != nil {
 			return fmt.Errorf("rebuild cities: %w", err)

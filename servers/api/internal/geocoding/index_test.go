@@ -30,16 +30,18 @@ func TestMissingStateIsInferred(t *testing.T) {
 		"By postcode,40.744,-74.032,Hoboken,,07030\n"+
 		"By neighbor,39.020,-94.630,Fairway,,\n"+
 		"Neighbor,39.028,-94.655,Mission,KS,\n"+
-		"Lost leading zero,42.360,-71.060,Boston,,2116\n"+
 		"Misspelled,44.940,-123.030,Salem,Oregn,\n")
 
 	f.assertFirstResults(t, nil, map[string]string{
 		"Portland": portlandMaineLabel,
-		"Boston":   bostonLabel,
 		"Hoboken":  "Hoboken (New Jersey, United States)",
 		"Fairway":  "Fairway (Kansas, United States)",
 		"Salem":    "Salem (Oregon, United States)",
 	})
+}
+
+func TestZIPCodeRegainsItsLeadingZero(t *testing.T) {
+	createCityFixture(t, "Luca,42.36,-71.06,Boston,,2116\n").assertFirstResults(t, nil, map[string]string{"02116": postcodeLabel})
 }
 
 func TestUncertainStateIsMatchedButNotDisplayed(t *testing.T) {
@@ -90,7 +92,7 @@ func TestRareIncorrectStateCreatesNoSecondCity(t *testing.T) {
 func TestReimportRemovesLocationsThatAreGone(t *testing.T) {
 	f := createFixture(t, writeFile(t, "places.csv", "name,lat,lng,address,city\nLuca,44.94,-123.03,1 Sage Rd,Salem\n"))
 
-	f.importFile(t, writeFile(t, "places.csv", "name,lat,lng,city\nKumo,47.6,-122.3,Seattle\n"))
+	f.importFile(t, writeFile(t, "places.csv", "name,lat,lng,city\nLuca,44.94,-123.03,Sunnyside\n"))
 
-	assert.Equal(t, []string{"Seattle (Washington, United States)"}, listLabels(f.geocodeQuery(t, "s", nil)))
+	assert.Equal(t, []string{"Sunnyside (Oregon, United States)"}, listLabels(f.geocodeQuery(t, "s", nil)))
 }

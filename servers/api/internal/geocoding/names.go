@@ -1,6 +1,8 @@
 package geocoding
 
 import (
+	"regexp"
+	"slices"
 	"strings"
 
 	"saybite/internal/taxonomy"
@@ -21,6 +23,12 @@ var expansionByAbbreviation = map[string]string{
 	"mass": "massachusetts", "penn": "pennsylvania", "nyc": "new york", "sf": "san francisco",
 }
 
+var (
+	directions = []string{"north", "south", "east", "west", "northeast", "northwest", "southeast", "southwest"}
+	// initialismPattern matches "N.Y.C." and "D.C".
+	initialismPattern = regexp.MustCompile(`\b(?:[A-Za-z]\.)+[A-Za-z]\b`)
+)
+
 // NormalizeName returns the form in which the name of a street or other location is compared:
 // lower-case words without accents, punctuation, abbreviations or a leading "the".
 func NormalizeName(name string) string {
@@ -28,15 +36,41 @@ func NormalizeName(name string) string {
 }
 
 func splitWords(text string) []string {
+	if strings.Contains(text, ".") {
+		text = initialismPattern.ReplaceAllStringFunc(text, func(initialism string) string { return strings.ReplaceAll(initialism, ".", "") })
+	}
 	return strings.Fields(strings.TrimPrefix(taxonomy.NormalizeText(text), "the "))
 }
 
 func buildNameKey(words []string) string {
 	expandedWords := make([]string, len(words))
 	for index, word := range words {
+		if index+1 < len(words) && isNumberedStreet(word, words[index+1]) {
+			word = formatOrdinal(word)
+		}
 		expandedWords[index] = expandWord(word, index == 0)
 	}
 	return strings.Join(expandedWords, " ")
+}
+
+// isNumberedStreet matches the two words of "42 St".
+func isNumberedStreet(word, nextWord string) bool {
+	return strings.Trim(word, "0123456789") == "" && slices.Contains([]string{"street", "avenue"}, expandWord(nextWord, false))
+}
+
+func formatOrdinal(number string) string {
+	for lastDigit, suffix := range map[string]string{"1": "st", "2": "nd", "3": "rd"} {
+		if strings.HasSuffix(number, lastDigit) && !strings.HasSuffix(number, "1"+lastDigit) {
+			return number + suffix
+		}
+	}
+	return number + "th"
+}
+
+// cutDirection shortens the name key of "West 14th Street" as people do, but not that of "West Street".
+func cutDirection(nameKey string) (shortKey string, hasDirection bool) {
+	firstWord, shortKey, _ := strings.Cut(nameKey, " ")
+	return shortKey, slices.Contains(directions, firstWord) && strings.Contains(shortKey, " ")
 }
 
 func expandWord(word string, isFirst bool) string {

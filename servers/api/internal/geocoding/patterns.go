@@ -24,9 +24,18 @@ var (
 	// centerPhrase matches a normalized query that means the center of the diner's own city.
 	centerPhrase = regexp.MustCompile(`^(downtown|(city|town) cent(er|re))$`)
 	// vagueAffix matches what may surround a name without being part of it, such as a house number.
-	vagueAffix = regexp.MustCompile(`^(downtown|uptown|midtown|central|greater|(city|town|cent(er|re)) of|\d+[a-z]?) ` +
-		`| (downtown|(city|town) cent(er|re)|city|area|district|neighbou?rhood|station|\d+[a-z]?)$`)
+	vagueAffix = regexp.MustCompile(`^((near|around|in|on|at) (the )?)?` +
+		`((downtown|uptown|midtown|central|greater|(city|town|cent(er|re)) of|\d+[a-z]?) )?` +
+		`| (downtown|(city|town) cent(er|re)|city|area|district|neighbou?rhood|station|\d+[a-z]?( \d{4})?( usa?| united states)?)$`)
+	// zipCodePhrase matches a normalized query such as "zip code 04101" or "04101-2802".
+	zipCodePhrase = regexp.MustCompile(`^(?:zip ?(?:code)? )?(\d{5})(?: \d{4})?$`)
 )
+
+// cityKeyByNickname applies to a whole name only, because "la" also begins "La Jolla".
+var cityKeyByNickname = map[string]string{
+	"ny": "new york", "new york city": "new york", "la": "los angeles", "dc": "washington",
+	"philly": "philadelphia", "vegas": "las vegas", "nola": "new orleans", "slc": "salt lake city",
+}
 
 // pattern selects the locations whose name key lies in an inclusive range and whose area keys
 // match a regular expression.
@@ -54,7 +63,8 @@ func listSplits(words []string) []querySplit {
 // buildPatterns returns every reading of a query, which must have at least one word.
 func buildPatterns(words []string) []pattern {
 	patterns := slices.Concat(buildExactPatterns(words, exactMatch), buildPrefixPatterns(words))
-	simplifiedWords := splitWords(vagueAffix.ReplaceAllString(strings.Join(words, " "), ""))
+	query := zipCodePhrase.ReplaceAllString(strings.Join(words, " "), "$1")
+	simplifiedWords := splitWords(vagueAffix.ReplaceAllString(query, ""))
 	if len(simplifiedWords) < len(words) {
 		patterns = append(patterns, buildExactPatterns(simplifiedWords, simplifiedMatch)...)
 	}
@@ -65,6 +75,11 @@ func buildExactPatterns(words []string, level matchLevel) []pattern {
 	patterns := []pattern{newNamePattern(level, buildNameKey(words), "")}
 	for _, split := range listSplits(words) {
 		patterns = append(patterns, newNamePattern(level, split.nameKey, buildAreaExpression(split.areaWords)))
+	}
+	for _, typed := range patterns {
+		if cityKey, isNickname := cityKeyByNickname[typed.firstKey]; isNickname {
+			patterns = append(patterns, newNamePattern(level, cityKey, typed.areaExpression))
+		}
 	}
 	return patterns
 }

@@ -26,7 +26,7 @@ const (
 
 // matchQuery reads three bounded sets of rows for each pattern, so that a one-letter prefix does
 // not scan the table: the first names, the major cities, and the rows near the position.
-// A tenfold distance outweighs the difference in importance between a city and a street.
+// A distant row precedes the near ones only when it is a city that the query names in full.
 const matchQuery = `
 	SELECT kind, name, area_name, lat, lng
 	FROM unnest(CAST(@levels AS integer[]), CAST(@first_keys AS text[]), CAST(@last_keys AS text[]), CAST(@area_expressions AS text[]))
@@ -39,14 +39,18 @@ const matchQuery = `
 		SELECT * FROM locations WHERE name_key BETWEEN first_key AND last_key AND cell_id = ANY(@cell_ids)
 	) AS candidate
 	WHERE area_expression = '' OR area_keys ~ area_expression
-	ORDER BY level, importance - 2 * log(1 + COALESCE(` + distanceKmExpression + `, 0) / 10) DESC, name_key, lat, lng
+	ORDER BY ` + distanceKmExpression + ` <= @near_radius_km OR kind = 'city' AND level < @prefix_level DESC,
+		level, ` + scoreExpression + ` DESC, name_key, lat, lng
 	LIMIT 100`
 
+// scoreExpression lets a tenfold distance outweigh the difference between a city and a street.
+const scoreExpression = `importance - 2 * log(1 + ` + distanceKmExpression + ` / 10)`
+
 // distanceKmExpression is an equirectangular approximation, which is precise enough for ranking.
-// It is NULL without a position.
-const distanceKmExpression = `111.2 * (point(0, 0) <-> point(
+// It is 0 without a position.
+const distanceKmExpression = `COALESCE(111.2 * (point(0, 0) <-> point(
 	lat - CAST(@lat AS float8),
-	(180 - abs(180 - abs(lng - CAST(@lng AS float8)))) * cos(radians((lat + CAST(@lat AS float8)) / 2))))`
+	(180 - abs(180 - abs(lng - CAST(@lng AS float8)))) * cos(radians((lat + CAST(@lat AS float8)) / 2)))), 0)`
 
 // PlaceFinder is the part of the places repository that coverage depends on.
 type PlaceFinder interface {
@@ -93,32 +97,13 @@ func (r *Repository) findLocations(ctx context.Context, words []string, position
 	case position != nil && centerPhrase.MatchString(strings.Join(words, " ")):
 		cities, err := r.listCoveredCities(ctx, position)
 		return keepVicinity(slices.Concat(matches, cities), *position), err
-	case len(matches) == 0:
-		return r.findAroundNamedArea(ctx, words, position)
-	default:
+	case len(matches) > 0:
 		return matches, nil
 	}
-}
-
-// findAroundNamedArea resolves a query whose last words name an area that is not in the location's
-// address: a neighborhood, the metropolis next to a suburb, or a city in another language.
-func (r *Repository) findAroundNamedArea(ctx context.Context, words []string, position *geo.Point) ([]match, error) {
-	for _, split := range listSplits(words) {
-		areas, err := r.findMatches(ctx, buildExactPatterns(split.areaWords, exactMatch), position)
-		if err != nil {
-			return nil, err
-		}
-		index := slices.IndexFunc(areas, func(area match) bool { return area.Kind == kindCity || area.Kind == kindNeighborhood })
-		if index < 0 {
-			continue
-		}
-		center := areas[index].Point
-		matches, err := r.findMatches(ctx, buildVicinityPatterns(split), &center)
-		if matches = keepVicinity(matches, center); err != nil || len(matches) > 0 {
-			return matches, err
-		}
+	if matches, err = r.findAroundNamedArea(ctx, words, position); err != nil || len(matches) > 0 {
+		return matches, err
 	}
-	return nil, nil
+	return r.findMisspelledName(ctx, buildNameKey(words), position)
 }
 
 func (r *Repository) findMatches(ctx context.Context, patterns []pattern, position *geo.Point) ([]match, error) {
@@ -132,7 +117,7 @@ func (r *Repository) findMatches(ctx context.Context, patterns []pattern, positi
 	}
 	arguments := map[string]any{
 		"levels": levels, "first_keys": firstKeys, "last_keys": lastKeys, "area_expressions": areaExpressions,
-		"lat": nil, "lng": nil, "cell_ids": pq.Int32Array{},
+		"lat": nil, "lng": nil, "cell_ids": pq.Int32Array{}, "near_radius_km": nearRadiusM / 1000, "prefix_level": int32(prefixMatch),
 	}
 	if position != nil {
 		arguments["lat"], arguments["lng"] = position.Lat, position.Lng

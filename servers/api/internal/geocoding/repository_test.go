@@ -9,12 +9,15 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"saybite/internal/api"
+	"saybite/internal/geocoding"
 )
 
 const (
 	bostonLabel         = "Boston (Massachusetts, United States)"
 	portlandMaineLabel  = "Portland (Maine, United States)"
 	portlandOregonLabel = "Portland (Oregon, United States)"
+	newYorkLabel        = "New York (New York, United States)"
+	postcodeLabel       = "02116 (Boston, Massachusetts)"
 	saintLouisLabel     = "St. Louis (Missouri, United States)"
 	newburyStreetLabel  = "Newbury Street (Boston, Massachusetts)"
 	harvardSquareLabel  = "Harvard Square (Cambridge, Massachusetts)"
@@ -48,6 +51,8 @@ func TestSpellingsOfANameAreEqual(t *testing.T) {
 		"Friedrichstr.":        "Friedrichstraße (Berlin, Germany)",
 		"munchen":              "München (Germany)",
 		"Munich":               "München (Germany)",
+		"5 Ave":                "5th Ave (New York, New York)",
+		"N.Y.C.":               newYorkLabel,
 		"the Back Bay":         "Back Bay (Boston, Massachusetts)",
 	})
 }
@@ -58,7 +63,7 @@ func TestPrefixSuggestsALocation(t *testing.T) {
 		"newbury stre":   newburyStreetLabel,
 		"sain":           saintLouisLabel,
 		"st lo":          saintLouisLabel,
-		"0211":           "02116 (Boston, Massachusetts)",
+		"0211":           postcodeLabel,
 		"Portland, Mai":  portlandMaineLabel,
 		"Portland, Oreg": portlandOregonLabel,
 	})
@@ -100,12 +105,71 @@ func TestAreaOutsideTheAddressLocatesAName(t *testing.T) {
 
 func TestVagueWordsAndNumbersAreIgnored(t *testing.T) {
 	createPopulatedFixture(t).assertFirstResults(t, nil, map[string]string{
-		"downtown Boston":    bostonLabel,
-		"the Boston area":    bostonLabel,
-		"Boston, MA 02116":   bostonLabel,
-		"New York City":      "New York (New York, United States)",
-		"175 Newbury Street": newburyStreetLabel,
+		"downtown Boston":   bostonLabel,
+		"the Boston area":   bostonLabel,
+		"Boston, MA 02116":  bostonLabel,
+		"New York City":     newYorkLabel,
+		"near the Back Bay": "Back Bay (Boston, Massachusetts)",
+		"175 Newbury St, Boston, MA 02116-2802, USA": newburyStreetLabel,
+		"175 Newbury Street":                         newburyStreetLabel,
 	})
+}
+
+func TestZIPCodeMayHaveALabelOrASuffix(t *testing.T) {
+	createPopulatedFixture(t).assertFirstResults(t, nil, map[string]string{"zip code 02116": postcodeLabel, "02116-2802": postcodeLabel})
+}
+
+func TestNicknameFindsACity(t *testing.T) {
+	createPopulatedFixture(t).assertFirstResults(t, nil, map[string]string{"NY": newYorkLabel, "New York City, NY": newYorkLabel})
+}
+
+func TestStreetNumberEqualsItsOrdinal(t *testing.T) {
+	for name, expected := range map[string]string{"W 42 St": "west 42nd street", "113 Ave": "113th avenue", "21 Street": "21st street", "Route 66": "route 66"} {
+		assert.Equal(t, expected, geocoding.NormalizeName(name))
+	}
+}
+
+// createStreetFixture returns one restaurant in Boston on each of streets.
+func createStreetFixture(t *testing.T, streets ...string) fixture {
+	t.Helper()
+	content := "name,lat,lng,address,city\n"
+	for _, street := range streets {
+		content += fmt.Sprintf("Luca,42.35,-71.08,1 %s,Boston\n", street)
+	}
+	return createFixture(t, writeFile(t, "streets.csv", content))
+}
+
+func TestStreetIsFoundWithoutItsDirection(t *testing.T) {
+	createStreetFixture(t, "W 14th St").assertFirstResults(t, boston, map[string]string{"14th Street": "W 14th St (Boston, Massachusetts)"})
+}
+
+func TestUnknownSideOfACityIsNotAStreet(t *testing.T) {
+	assert.Empty(t, createStreetFixture(t, "North Street").geocodeQuery(t, "North Boston", boston))
+}
+
+func TestMisspelledNameIsFoundNearby(t *testing.T) {
+	createPopulatedFixture(t).assertFirstResults(t, boston, map[string]string{
+		"Cambrige":   "Cambridge (Massachusetts, United States)",
+		"Newbery St": newburyStreetLabel,
+		"Backbay":    "Back Bay (Boston, Massachusetts)",
+	})
+}
+
+func TestDistantSimilarNameIsNoMisspelling(t *testing.T) {
+	assert.Empty(t, createPopulatedFixture(t).geocodeQuery(t, "Stamford", boston))
+}
+
+func TestOtherNumberOrLetterIsNoMisspelling(t *testing.T) {
+	f := createStreetFixture(t, "Avenue A", "Route 128")
+
+	assert.Empty(t, f.geocodeQuery(t, "Avenue D", boston))
+	assert.Empty(t, f.geocodeQuery(t, "Route 129", boston))
+}
+
+func TestNearPrefixComesBeforeADistantStreet(t *testing.T) {
+	f := createFixture(t, "testdata/restaurants.csv", writeFile(t, "west.csv", "name,lat,lng,address\nKumo,47.6,-122.3,1 Newbury\n"))
+
+	f.assertFirstResults(t, boston, map[string]string{"Newbury": newburyStreetLabel})
 }
 
 func TestDowntownAloneIsTheCenterOfTheSurroundingCity(t *testing.T) {
@@ -123,7 +187,7 @@ func TestLargerCityComesFirstWithoutAPosition(t *testing.T) {
 	createPopulatedFixture(t).assertFirstResults(t, nil, map[string]string{"Portland": portlandOregonLabel})
 }
 
-func TestDistantExactNameComesBeforeANearPrefix(t *testing.T) {
+func TestDistantCityComesBeforeANearPrefix(t *testing.T) {
 	expected := []string{"Cambridge (Massachusetts, United States)", "Cambridge (United Kingdom)", "Cambridge Street (Boston, Massachusetts)"}
 
 	assert.Equal(t, expected, listLabels(createPopulatedFixture(t).geocodeQuery(t, "Cambridge", boston)))

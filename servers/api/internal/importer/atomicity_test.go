@@ -16,7 +16,7 @@ import (
 func runBeforeCommit(action func()) Options {
 	hasRun := false
 	return Options{OnProgress: func(progress Progress) {
-		if progress.Phase == PhaseIndexing && !hasRun {
+		if progress == (Progress{PhaseIndexing, int(percentRangeByPhase[PhaseIndexing].end)}) && !hasRun {
 			hasRun = true
 			action()
 		}

@@ -5,13 +5,18 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"strings"
 	"time"
 
 	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"saybite/internal/bulk"
+	"saybite/internal/importer/formats"
 )
+
+// maxEditedRecordCount is how many records an edit may remove from a short list, even if that is all of them.
+const maxEditedRecordCount = 5
 
 // ErrDatasetNotFound is wrapped by the error of RemoveDataset for an unknown name.
 var ErrDatasetNotFound = errors.New("dataset not found")
@@ -44,7 +49,7 @@ func (i *Importer) RemoveDataset(ctx context.Context, name string) error {
 		if index < 0 {
 			return fmt.Errorf("%w: %q", ErrDatasetNotFound, name)
 		}
-		if err := deleteDataset(tx, datasets[index]); err != nil {
+		if _, err := deleteDataset(tx, datasets[index]); err != nil {
 			return err
 		}
 		return rebuildTiles(tx, datasets[index].TileIDs, func([]restaurant) {})
@@ -66,13 +71,76 @@ func listDatasets(db *gorm.DB) ([]Dataset, error) {
 	return datasets, nil
 }
 
-// deleteDataset leaves the derived rows for rebuildTiles to replace.
-func deleteDataset(tx bulk.Transaction, dataset Dataset) error {
-	const statement = `
-		WITH deleted_records AS (DELETE FROM source_records WHERE tile_id = ANY(@TileIDs) AND dataset_id = @ID)
-		DELETE FROM datasets WHERE id = @ID`
-	if err := tx.Exec(statement, dataset).Error; err != nil {
-		return fmt.Errorf("delete dataset %q: %w", dataset.Name, err)
+// createDataset stores the file at path as a new dataset, and returns the sorted signatures of its records.
+func createDataset(ctx context.Context, tx bulk.Transaction, path string, options Options, summary *Summary) (Dataset, []uint64, error) {
+	dataset := Dataset{Name: options.Dataset, IsSample: options.IsSample}
+	if err := tx.Omit("Attributions", "TileIDs").Create(&dataset).Error; err != nil {
+		return Dataset{}, nil, fmt.Errorf("create dataset %q: %w", dataset.Name, err)
 	}
-	return nil
+	writer, err := newSourceWriter(tx, dataset, summary)
+	if err != nil {
+		return Dataset{}, nil, err
+	}
+	options.reportProgress(PhaseReading, 0)
+	fileInfo, err := writer.copyFile(ctx, path, formats.Options{
+		ColumnMapping: options.ColumnMapping,
+		OnProgress:    func(fraction float64) { options.reportProgress(PhaseReading, fraction) },
+	})
+	if err != nil {
+		return Dataset{}, nil, err
+	}
+	if summary.RecordCount == 0 {
+		cause := strings.TrimSpace("it has no usable restaurant record\n" + summary.formatSkipped())
+		return Dataset{}, nil, fmt.Errorf("%w: %s", formats.ErrInvalidFile, cause)
+	}
+	summary.Warnings = append(summary.Warnings, fileInfo.Warnings...)
+	dataset.Attributions = listNonEmpty(fileInfo.Attribution, options.Attribution)
+	dataset.RecordCount, dataset.TileIDs = summary.RecordCount, writer.listTileIDs()
+	if err := tx.Save(&dataset).Error; err != nil {
+		return Dataset{}, nil, fmt.Errorf("update dataset %q: %w", dataset.Name, err)
+	}
+	slices.Sort(writer.signatures)
+	return dataset, writer.signatures, nil
+}
+
+// deleteDataset returns the signatures of the deleted records. rebuildTiles must replace the derived rows.
+func deleteDataset(tx bulk.Transaction, dataset Dataset) ([]uint64, error) {
+	const statement = `
+		WITH deleted_dataset AS (DELETE FROM datasets WHERE id = @ID),
+		deleted_records AS (DELETE FROM source_records WHERE tile_id = ANY(@TileIDs) AND dataset_id = @ID RETURNING content)
+		SELECT DISTINCT ON (id) signature
+		FROM deleted_records, json_to_record(CAST(content AS json)) AS record (id numeric, signature text)
+		WHERE signature IS NOT NULL`
+	var signatures []uint64
+	if err := tx.Raw(statement, dataset).Scan(&signatures).Error; err != nil {
+		return nil, fmt.Errorf("delete dataset %q: %w", dataset.Name, err)
+	}
+	return signatures, nil
+}
+
+// countMissing counts the signatures that are not among sortedSignatures.
+func countMissing(signatures, sortedSignatures []uint64) int {
+	missingCount := 0
+	for _, signature := range signatures {
+		if _, isFound := slices.BinarySearch(sortedSignatures, signature); !isFound {
+			missingCount++
+		}
+	}
+	return missingCount
+}
+
+// checkReplacement refuses a file that is unlikely to be a new version of previous, such as the
+// second of two cities that were both downloaded as export.geojson.
+func checkReplacement(previous, replacement Dataset, removedCount int) error {
+	if 2*removedCount <= previous.RecordCount {
+		return nil
+	}
+	isInReplacement := func(tileID int32) bool { return slices.Contains(replacement.TileIDs, tileID) }
+	if removedCount <= maxEditedRecordCount && slices.ContainsFunc(previous.TileIDs, isInReplacement) {
+		return nil
+	}
+	return fmt.Errorf("%w: %s", ErrInvalidOptions, printer.Sprintf(
+		"dataset %q already exists, and this file would remove %d of its %d restaurants; "+
+			"to keep them, pass --dataset with a new name; to remove them, pass --dataset %[1]q",
+		previous.Name, removedCount, previous.RecordCount))
 }

@@ -24,6 +24,53 @@ func TestRatingsMergeIntoMappedRestaurants(t *testing.T) {
 	assert.Equal(t, expected, searchOnlyPlace(t, importer))
 }
 
+func TestRatingsWithIDsDoNotChangeTheIDOfAPlaceFromCSV(t *testing.T) {
+	importer := createImporter(t)
+	importContent(t, importer, "name,lat,lng\nLuca,40.70,-74.05\n", mapOptions)
+	expected := searchOnlyPlace(t, importer).PlaceID
+
+	importContent(t, importer, "id,name,lat,lng,rating\n9,LUCA,40.7002,-74.05,4.6\n", ratingsOptions)
+
+	assert.Equal(t, expected, searchOnlyPlace(t, importer).PlaceID)
+}
+
+func TestUnrelatedFileOfTheSameNameIsRefused(t *testing.T) {
+	for name, contents := range map[string]struct{ previous, next string }{
+		"distant city":                    {lucaCSV, chicagoCSV},
+		"neighboring city":                {generateCSV(100), lucaCSV},
+		"small part of the previous file": {generateCSV(100), generateCSV(49)},
+	} {
+		t.Run(name, func(t *testing.T) {
+			importer := createImporter(t)
+			importContent(t, importer, contents.previous, Options{})
+			expected := listPlaceNames(t, importer)
+
+			_, err := importer.ImportFile(t.Context(), writeFile(t, "restaurants", contents.next), Options{})
+
+			assert.ErrorIs(t, err, ErrInvalidOptions)
+			assert.Equal(t, expected, listPlaceNames(t, importer))
+		})
+	}
+}
+
+func TestFileOfTheSameNameMayRemoveHalfOfTheRestaurants(t *testing.T) {
+	importer := createImporter(t)
+	importContent(t, importer, generateCSV(100), Options{})
+
+	importContent(t, importer, generateCSV(50), Options{})
+
+	assert.Len(t, listPlaceNames(t, importer), 50)
+}
+
+func TestExplicitNameReplacesAnUnrelatedDataset(t *testing.T) {
+	importer := createImporter(t)
+	importContent(t, importer, lucaCSV, mapOptions)
+
+	importContent(t, importer, chicagoCSV, mapOptions)
+
+	assert.Equal(t, []string{"Ember"}, listPlaceNames(t, importer))
+}
+
 func TestImportOrderDoesNotChangeThePlaces(t *testing.T) {
 	mapFirst, ratingsFirst := createImporter(t), createImporter(t)
 

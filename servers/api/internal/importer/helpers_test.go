@@ -17,6 +17,8 @@ import (
 const (
 	lucaCSV = "id,name,lat,lng\n1,Luca,40.70,-74.05\n"
 	kumoCSV = "id,name,lat,lng\n2,Kumo,40.71,-74.05\n"
+	// chicagoCSV has the id of lucaCSV, as files with row numbers for ids do.
+	chicagoCSV = "id,name,lat,lng\n1,Ember,41.88,-87.63\n"
 
 	lucaOverpassJSON = `{"elements": [{"type": "node", "id": 7, "lat": 40.70, "lon": -74.05, "tags": {
 		"amenity": "restaurant", "name": "Luca", "cuisine": "italian", "opening_hours": "24/7",

@@ -6,7 +6,6 @@
 package importer
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 	"slices"
@@ -16,7 +15,6 @@ import (
 
 	"saybite/internal/bulk"
 	"saybite/internal/geocoding"
-	"saybite/internal/importer/formats"
 )
 
 // datasetLockID identifies the advisory lock that serializes changes to datasets. It is arbitrary.
@@ -46,11 +44,13 @@ func New(db *gorm.DB) *Importer {
 // error or a cancellation, the previous data is unchanged. An error that a retry cannot fix wraps
 // formats.ErrInvalidFile or ErrInvalidOptions.
 func (i *Importer) ImportFile(ctx context.Context, path string, options Options) (Summary, error) {
-	options.Dataset = cmp.Or(options.Dataset, GetDefaultDatasetName(path))
+	if options.Dataset == "" {
+		options.Dataset, options.IsDefaultName = GetDefaultDatasetName(path), true
+	}
 	if err := options.Validate(); err != nil {
 		return Summary{}, err
 	}
-	summary := newSummary(options.Dataset)
+	summary := Summary{Dataset: options.Dataset}
 	options.reportProgress(PhaseWaiting, 0)
 	err := i.runExclusively(ctx, func(tx bulk.Transaction) error {
 		return replaceDataset(ctx, tx, path, options, &summary)
@@ -79,62 +79,32 @@ func replaceDataset(ctx context.Context, tx bulk.Transaction, path string, optio
 		summary.IsSampleIgnored = true
 		return nil
 	}
-	var changedTileIDs []int32
-	for _, previous := range datasets {
-		if previous.Name != options.Dataset && !previous.IsSample {
-			continue
-		}
-		if err := deleteDataset(tx, previous); err != nil {
-			return err
-		}
-		changedTileIDs = append(changedTileIDs, previous.TileIDs...)
-		summary.addReplacedDataset(previous)
+	// A sample never has another dataset beside it, so an import replaces one dataset at most.
+	var previous Dataset
+	if index := slices.IndexFunc(datasets, func(dataset Dataset) bool { return dataset.Name == options.Dataset || dataset.IsSample }); index >= 0 {
+		previous = datasets[index]
 	}
-	dataset, err := createDataset(ctx, tx, path, options, summary)
+	previousSignatures, err := deleteDataset(tx, previous)
 	if err != nil {
 		return err
 	}
+	dataset, signatures, err := createDataset(ctx, tx, path, options, summary)
+	if err != nil {
+		return err
+	}
+	summary.setReplacedDataset(previous, countMissing(previousSignatures, signatures))
+	if options.IsDefaultName {
+		if err := checkReplacement(previous, dataset, summary.RemovedCount); err != nil {
+			return err
+		}
+	}
 	indexedRecordCount := 0
-	return rebuildTiles(tx, slices.Concat(changedTileIDs, dataset.TileIDs), func(restaurants []restaurant) {
+	return rebuildTiles(tx, slices.Concat(previous.TileIDs, dataset.TileIDs), func(restaurants []restaurant) {
 		for _, restaurant := range restaurants {
 			indexedRecordCount += summary.addRestaurant(restaurant, dataset.ID)
 		}
 		options.reportProgress(PhaseIndexing, float64(indexedRecordCount)/float64(summary.RecordCount))
 	})
-}
-
-// createDataset stores the file at path as a new dataset with its source records.
-func createDataset(ctx context.Context, tx bulk.Transaction, path string, options Options, summary *Summary) (Dataset, error) {
-	dataset := Dataset{Name: options.Dataset, IsSample: options.IsSample}
-	if err := tx.Omit("Attributions", "TileIDs").Create(&dataset).Error; err != nil {
-		return Dataset{}, fmt.Errorf("create dataset %q: %w", dataset.Name, err)
-	}
-	writer, err := newSourceWriter(tx, dataset, summary)
-	if err != nil {
-		return Dataset{}, err
-	}
-	options.reportProgress(PhaseReading, 0)
-	fileInfo, err := formats.ReadFile(ctx, path, formats.Options{
-		ColumnMapping: options.ColumnMapping,
-		OnProgress:    func(fraction float64) { options.reportProgress(PhaseReading, fraction) },
-	}, writer)
-	if err != nil {
-		return Dataset{}, err
-	}
-	if summary.RecordCount == 0 {
-		cause := strings.TrimSpace("it has no usable restaurant record\n" + summary.formatSkipped())
-		return Dataset{}, fmt.Errorf("%w: %s", formats.ErrInvalidFile, cause)
-	}
-	if err := writer.flush(); err != nil {
-		return Dataset{}, err
-	}
-	summary.Warnings = append(summary.Warnings, fileInfo.Warnings...)
-	dataset.Attributions = listNonEmpty(fileInfo.Attribution, options.Attribution)
-	dataset.RecordCount, dataset.TileIDs = summary.RecordCount, writer.listTileIDs()
-	if err := tx.Save(&dataset).Error; err != nil {
-		return Dataset{}, fmt.Errorf("update dataset %q: %w", dataset.Name, err)
-	}
-	return dataset, nil
 }
 
 // runExclusively runs operation in a transaction, after every other import or removal has ended.

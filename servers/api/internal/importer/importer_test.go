@@ -60,7 +60,7 @@ func TestAddressFollowsTheOrderOfTheInferredCountry(t *testing.T) {
 }
 
 func TestRecordInAZoneUnknownToPostgreSQLIsSkipped(t *testing.T) {
-	summary := newSummary("restaurants")
+	var summary Summary
 	writer, err := newSourceWriter(bulk.Transaction{DB: createImporter(t).db}, Dataset{}, &summary)
 	require.NoError(t, err)
 
@@ -97,10 +97,10 @@ func TestReimportRemovesRestaurantsThatAreGone(t *testing.T) {
 
 func TestReimportKeepsTheIDOfARenamedAndMovedRestaurant(t *testing.T) {
 	importer := createImporter(t)
-	importContent(t, importer, lucaCSV, Options{})
+	importContent(t, importer, lucaCSV, mapOptions)
 	expected := searchOnlyPlace(t, importer).PlaceID
 
-	importContent(t, importer, "id,name,lat,lng\n1,Osteria Luca,40.55,-74.20\n", Options{})
+	importContent(t, importer, "id,name,lat,lng\n1,Osteria Luca,40.55,-74.20\n", mapOptions)
 
 	assert.Equal(t, expected, searchOnlyPlace(t, importer).PlaceID)
 }
@@ -133,7 +133,7 @@ func TestImportDoesNotRewriteDistantPlaces(t *testing.T) {
 	}
 	expected := getRowVersion()
 
-	importContent(t, importer, "name,lat,lng\nEmber,41.88,-87.63\n", Options{Dataset: "illinois"})
+	importContent(t, importer, chicagoCSV, Options{Dataset: "illinois"})
 
 	assert.Equal(t, expected, getRowVersion())
 }
@@ -153,7 +153,7 @@ func TestReimportWritesPlacesInSpatialOrder(t *testing.T) {
 
 func TestFirstRealImportReplacesTheSample(t *testing.T) {
 	importer := createImporter(t)
-	importContent(t, importer, "name,lat,lng\nEmber,41.88,-87.63\n", Options{Dataset: "sample", IsSample: true})
+	importContent(t, importer, chicagoCSV, Options{Dataset: "sample", IsSample: true})
 
 	summary := importContent(t, importer, lucaCSV, Options{})
 

@@ -13,9 +13,8 @@ import (
 // maxMergeDistanceM allows for the gap between an entrance, a building's center and a geocoded address.
 const maxMergeDistanceM = 75
 
-// sourceIDPrefixes ranks the kinds of record. An OpenStreetMap node has the most exact position,
-// and the empty prefix matches any other identifier.
-var sourceIDPrefixes = []string{"node/", "way/", "relation/", ""}
+// osmIDPrefixes ranks the kinds of OpenStreetMap record. A node has the most exact position.
+var osmIDPrefixes = []string{"node/", "way/", "relation/"}
 
 // sourceRecord is one dataset's description of a restaurant.
 type sourceRecord struct {
@@ -24,24 +23,36 @@ type sourceRecord struct {
 	dataset  *Dataset
 	position geo.Point
 	nameKey  string
-	// rank is lowest for the kind of record that is preferred.
-	rank int
+	rank     int
 }
 
 // recordGroup holds the records of one restaurant, in order of precedence.
 type recordGroup []*sourceRecord
 
 func newSourceRecord(id uint64, record *formats.Record, dataset *Dataset) *sourceRecord {
-	rank := len(sourceIDPrefixes)
-	if record.SourceID != "" {
-		rank = slices.IndexFunc(sourceIDPrefixes, func(prefix string) bool { return strings.HasPrefix(record.SourceID, prefix) })
-	}
 	return &sourceRecord{
-		Record: record, id: id, dataset: dataset, rank: rank,
+		Record: record, id: id, dataset: dataset, rank: computeRank(record),
 		position: geo.Point{Lat: record.Lat, Lng: record.Lng},
 		// A name of symbols only has an empty key, which would equal every other such name.
 		nameKey: cmp.Or(taxonomy.BuildNameKey(record.Name), record.Name),
 	}
+}
+
+// computeRank is lowest for the kind of record that should give a place its ID, name and position.
+// Rated records come last, so that adding or removing a ratings file changes none of the three.
+func computeRank(record *formats.Record) int {
+	osmRank := slices.IndexFunc(osmIDPrefixes, func(prefix string) bool { return strings.HasPrefix(record.SourceID, prefix) })
+	if osmRank >= 0 {
+		return osmRank
+	}
+	rank := len(osmIDPrefixes)
+	if record.SourceID == "" {
+		rank++
+	}
+	if record.Rating != nil {
+		rank += 2
+	}
+	return rank
 }
 
 // groupRecords partitions records by restaurant. It sorts them first, so their order has no effect.

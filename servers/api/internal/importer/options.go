@@ -18,6 +18,9 @@ var ErrInvalidOptions = errors.New("invalid import options")
 type Options struct {
 	// Dataset names the dataset to create or replace. The default is GetDefaultDatasetName.
 	Dataset string
+	// IsDefaultName is true when Dataset is the file's name instead of the operator's choice. Unrelated
+	// files can share a name, so such an import may not remove most of a dataset's restaurants.
+	IsDefaultName bool
 	// Attribution is displayed with the dataset's places, after any credit that the format implies.
 	Attribution string
 	// IsSample marks fictional data. A sample is ignored when the database has real data, and any
@@ -50,9 +53,9 @@ var percentRangeByPhase = map[Phase]struct{ start, end float64 }{
 
 // Progress is the state of a running import.
 type Progress struct {
-	Phase Phase `json:"phase"`
+	Phase Phase
 	// Percent covers the whole import. It goes from 0 to 100 and never decreases.
-	Percent int `json:"percent"`
+	Percent int
 }
 
 // GetDefaultDatasetName returns the file name of path without ".gz". It keeps the other extensions,

@@ -2,10 +2,12 @@ package importer
 
 import (
 	"cmp"
+	"errors"
 	"fmt"
 	"slices"
 
 	"github.com/lib/pq"
+	"golang.org/x/sync/errgroup"
 
 	"saybite/internal/bulk"
 	"saybite/internal/geocoding"
@@ -13,12 +15,10 @@ import (
 	"saybite/internal/places"
 )
 
-// tileWriter writes the places and locations that it derives from tiles, in batches.
-type tileWriter struct {
-	tx          bulk.Transaction
-	locations   *geocoding.IndexUpdate
-	onBatch     func([]restaurant)
+// derivedBatch holds what the source records of one tileBatch give.
+type derivedBatch struct {
 	restaurants []restaurant
+	locations   geocoding.IndexBatch
 }
 
 // rebuildTiles replaces the places and locations of tileIDs with those that the source records
@@ -33,11 +33,15 @@ func rebuildTiles(tx bulk.Transaction, tileIDs []int32, onBatch func([]restauran
 	if err != nil {
 		return err
 	}
-	writer := tileWriter{tx: tx, locations: locations, onBatch: onBatch}
-	if err := readTiles(tx, tileIDs, writer.addTile); err != nil {
-		return err
-	}
-	if err := writer.flush(); err != nil {
+	err = deriveBatches(tx, tileIDs, func(batch derivedBatch) error {
+		buildRow := func(r restaurant) []any { return places.BuildRow(r.buildPlace()) }
+		if err := bulk.Copy(tx, "places", places.Columns, batch.restaurants, buildRow); err != nil {
+			return err
+		}
+		onBatch(batch.restaurants)
+		return locations.WriteBatch(batch.locations)
+	})
+	if err != nil {
 		return err
 	}
 	return locations.Finish()
@@ -53,13 +57,56 @@ func deletePlaces(tx bulk.Transaction, tileIDs pq.Int32Array) error {
 	return nil
 }
 
-func (w *tileWriter) addTile(source tile) error {
+// deriveBatches calls write for each batch of tileIDs, in spatial order. It derives the next batch
+// meanwhile, because write mostly waits for PostgreSQL.
+func deriveBatches(tx bulk.Transaction, tileIDs []int32, write func(derivedBatch) error) error {
+	datasets, err := listDatasets(tx.DB)
+	if err != nil {
+		return err
+	}
+	batches, err := listTileBatches(tx, tileIDs)
+	if err != nil {
+		return err
+	}
+	var latest derivedBatch
+	for _, batch := range batches {
+		rows, err := readSourceRows(tx, batch)
+		if err != nil {
+			return err
+		}
+		previous := latest
+		var derivation errgroup.Group
+		derivation.Go(func() (err error) {
+			latest, err = deriveBatch(rows, datasets)
+			return err
+		})
+		if err := errors.Join(write(previous), derivation.Wait()); err != nil {
+			return err
+		}
+	}
+	return write(latest)
+}
+
+func deriveBatch(rows []sourceRow, datasets []Dataset) (derivedBatch, error) {
+	tiles, err := decodeTiles(rows, datasets)
+	if err != nil {
+		return derivedBatch{}, err
+	}
+	var batch derivedBatch
+	for _, source := range tiles {
+		batch.addTile(source)
+	}
+	slices.SortFunc(batch.restaurants, func(a, b restaurant) int { return cmp.Compare(a.spatialKey, b.spatialKey) })
+	return batch, nil
+}
+
+func (d *derivedBatch) addTile(source tile) {
 	var records []*formats.Record
 	for _, group := range groupRecords(source.records) {
 		// A group whose first record lies in the margin belongs to the neighboring tile.
 		if getTileID(group[0].position) == source.id {
 			merged := mergeRecords(group)
-			w.restaurants = append(w.restaurants, merged)
+			d.restaurants = append(d.restaurants, merged)
 			records = append(records, merged.Record)
 		}
 	}
@@ -67,21 +114,5 @@ func (w *tileWriter) addTile(source tile) error {
 	slices.SortFunc(source.landmarks, func(a, b formats.Landmark) int {
 		return cmp.Or(cmp.Compare(a.Name, b.Name), cmp.Compare(a.Lat, b.Lat), cmp.Compare(a.Lng, b.Lng))
 	})
-	w.locations.AddTile(source.id, records, source.landmarks)
-	if len(w.restaurants) < batchSize {
-		return nil
-	}
-	return w.flush()
-}
-
-func (w *tileWriter) flush() error {
-	restaurants := w.restaurants
-	w.restaurants = nil
-	slices.SortFunc(restaurants, func(a, b restaurant) int { return cmp.Compare(a.spatialKey, b.spatialKey) })
-	buildRow := func(r restaurant) []any { return places.BuildRow(r.buildPlace()) }
-	if err := bulk.Copy(w.tx, "places", places.Columns, restaurants, buildRow); err != nil {
-		return err
-	}
-	w.onBatch(restaurants)
-	return w.locations.Flush()
+	d.locations.AddTile(source.id, records, source.landmarks)
 }

@@ -17,55 +17,49 @@ type tile struct {
 	landmarks []formats.Landmark
 }
 
-// readTiles calls visit for each of tileIDs that has source records, in spatial order. It reads
-// through a cursor, so that visit can write on the same connection.
-func readTiles(tx bulk.Transaction, tileIDs []int32, visit func(tile) error) error {
-	datasets, err := listDatasets(tx.DB)
-	if err != nil {
-		return err
+// tileBatch lists consecutive tiles that have about batchSize source records together.
+type tileBatch struct {
+	TileIDs pq.Int32Array `gorm:"column:tile_ids;type:integer[]"`
+}
+
+// listTileBatches partitions those of tileIDs that have source records, in spatial order.
+func listTileBatches(tx bulk.Transaction, tileIDs pq.Int32Array) ([]tileBatch, error) {
+	const query = `
+		SELECT array_agg(tile_id) AS tile_ids FROM (
+			SELECT tile_id, div(sum(count(*)) OVER (ORDER BY tile_id), ?) AS batch_index
+			FROM source_records WHERE tile_id = ANY(?) GROUP BY tile_id
+		) AS tile GROUP BY batch_index ORDER BY batch_index`
+	var batches []tileBatch
+	if err := tx.Raw(query, batchSize, tileIDs).Scan(&batches).Error; err != nil {
+		return nil, fmt.Errorf("count the source records of %d tiles: %w", len(tileIDs), err)
 	}
+	return batches, nil
+}
+
+func readSourceRows(tx bulk.Transaction, batch tileBatch) ([]sourceRow, error) {
+	var rows []sourceRow
+	if err := tx.Raw("SELECT * FROM source_records WHERE tile_id = ANY(?) ORDER BY tile_id", batch.TileIDs).Scan(&rows).Error; err != nil {
+		return nil, fmt.Errorf("read the source records of %d tiles: %w", len(batch.TileIDs), err)
+	}
+	return rows, nil
+}
+
+// decodeTiles requires rows that are ordered by tile.
+func decodeTiles(rows []sourceRow, datasets []Dataset) ([]tile, error) {
 	datasetByID := map[int32]*Dataset{}
 	for _, dataset := range datasets {
 		datasetByID[dataset.ID] = &dataset
 	}
-	var current *tile
-	err = readSourceRows(tx, tileIDs, func(row sourceRow) error {
-		if current != nil && current.id != row.TileID {
-			if err := visit(*current); err != nil {
-				return err
-			}
-			current = nil
+	var tiles []tile
+	for index, row := range rows {
+		if index == 0 || row.TileID != rows[index-1].TileID {
+			tiles = append(tiles, tile{id: row.TileID})
 		}
-		if current == nil {
-			current = &tile{id: row.TileID}
-		}
-		return current.addContent(row.Content, datasetByID[row.DatasetID])
-	})
-	if err != nil || current == nil {
-		return err
-	}
-	return visit(*current)
-}
-
-func readSourceRows(tx bulk.Transaction, tileIDs pq.Int32Array, visit func(sourceRow) error) error {
-	const statement = "DECLARE source_cursor NO SCROLL CURSOR FOR SELECT * FROM source_records WHERE tile_id = ANY(?) ORDER BY tile_id"
-	if err := tx.Exec(statement, tileIDs).Error; err != nil {
-		return fmt.Errorf("open a cursor on source_records: %w", err)
-	}
-	for {
-		var rows []sourceRow
-		if err := tx.Raw(fmt.Sprintf("FETCH %d FROM source_cursor", batchSize)).Scan(&rows).Error; err != nil {
-			return fmt.Errorf("read source_records: %w", err)
-		}
-		if len(rows) == 0 {
-			return nil
-		}
-		for _, row := range rows {
-			if err := visit(row); err != nil {
-				return err
-			}
+		if err := tiles[len(tiles)-1].addContent(row.Content, datasetByID[row.DatasetID]); err != nil {
+			return nil, err
 		}
 	}
+	return tiles, nil
 }
 
 func (t *tile) addContent(encodedContent []byte, dataset *Dataset) error {

@@ -1,6 +1,8 @@
 package importer
 
 import (
+	"cmp"
+	"context"
 	"crypto/sha256"
 	"encoding/binary"
 	"fmt"
@@ -8,6 +10,7 @@ import (
 	"slices"
 
 	"github.com/goccy/go-json"
+	"golang.org/x/sync/errgroup"
 
 	"saybite/internal/bulk"
 	"saybite/internal/geo"
@@ -31,9 +34,11 @@ type sourceRow struct {
 	Content []byte
 }
 
-// sourceContent has either a Restaurant with its ID, or a Landmark.
+// sourceContent has either a Restaurant with its ID and Signature, or a Landmark.
 type sourceContent struct {
-	ID         uint64            `json:"id,omitempty"`
+	ID uint64 `json:"id,omitempty"`
+	// Signature hashes the name and the tile. Unlike ID, it differs between the first rows of two cities.
+	Signature  uint64            `json:"signature,omitempty"`
 	Restaurant *formats.Record   `json:"restaurant,omitempty"`
 	Landmark   *formats.Landmark `json:"landmark,omitempty"`
 }
@@ -45,8 +50,11 @@ type sourceWriter struct {
 	summary            *Summary
 	supportedTimeZones map[string]bool
 	recordIDs          map[uint64]bool
+	signatures         []uint64
 	tileIDs            map[int32]bool
 	rows               []sourceRow
+	// pendingCopy writes one batch while the next is read. It has the connection until it ends.
+	pendingCopy errgroup.Group
 }
 
 func newSourceWriter(tx bulk.Transaction, dataset Dataset, summary *Summary) (*sourceWriter, error) {
@@ -58,6 +66,16 @@ func newSourceWriter(tx bulk.Transaction, dataset Dataset, summary *Summary) (*s
 		tx: tx, dataset: dataset, summary: summary, supportedTimeZones: timeZones,
 		recordIDs: map[uint64]bool{}, tileIDs: map[int32]bool{},
 	}, nil
+}
+
+// copyFile stores the records of the file at path.
+func (w *sourceWriter) copyFile(ctx context.Context, path string, options formats.Options) (formats.FileInfo, error) {
+	fileInfo, err := formats.ReadFile(ctx, path, options, w)
+	if err == nil {
+		err = w.startCopy()
+	}
+	copyErr := w.pendingCopy.Wait()
+	return fileInfo, cmp.Or(err, copyErr)
 }
 
 func (w *sourceWriter) AddRecord(record formats.Record) error {
@@ -80,7 +98,9 @@ func (w *sourceWriter) AddRecord(record formats.Record) error {
 	}
 	record.Address = record.Address.WithCountry(geocoding.ResolveCountry(record.Address.Country, record.TimeZone))
 	w.summary.RecordCount++
-	return w.addRows(sourceContent{ID: id, Restaurant: &record}, listNearbyTileIDs(position)...)
+	signature := hashText(fmt.Sprint(getTileID(position), "\n", record.Name))
+	w.signatures = append(w.signatures, signature)
+	return w.addRows(sourceContent{ID: id, Signature: signature, Restaurant: &record}, listNearbyTileIDs(position)...)
 }
 
 func (w *sourceWriter) AddLandmark(landmark formats.Landmark) error {
@@ -128,15 +148,22 @@ func (w *sourceWriter) addRows(content sourceContent, tileIDs ...int32) error {
 	if len(w.rows) < batchSize {
 		return nil
 	}
-	return w.flush()
+	return w.startCopy()
 }
 
-func (w *sourceWriter) flush() error {
+// startCopy waits for the previous batch, and starts to write the buffered rows.
+func (w *sourceWriter) startCopy() error {
+	if err := w.pendingCopy.Wait(); err != nil {
+		return err
+	}
 	rows := w.rows
 	w.rows = nil
-	return bulk.Copy(w.tx, "source_records", []string{"dataset_id", "tile_id", "content"}, rows, func(row sourceRow) []any {
-		return []any{row.DatasetID, row.TileID, row.Content}
+	w.pendingCopy.Go(func() error {
+		return bulk.Copy(w.tx, "source_records", []string{"dataset_id", "tile_id", "content"}, rows, func(row sourceRow) []any {
+			return []any{row.DatasetID, row.TileID, row.Content}
+		})
 	})
+	return nil
 }
 
 func (w *sourceWriter) listTileIDs() []int32 {

@@ -20,43 +20,41 @@ var printer = message.NewPrinter(language.English)
 
 // Summary describes a finished import. Its String method returns the report for an operator.
 type Summary struct {
-	Dataset string `json:"dataset"`
+	Dataset string
 	// RecordCount counts the restaurant records that were imported.
-	RecordCount int `json:"recordCount"`
+	RecordCount int
 	// MergedCount counts those of them that joined a place which another record already gives.
-	MergedCount int `json:"mergedCount"`
+	MergedCount int
 	// PlaceCount counts the places that have a record of the dataset. The next three count among them.
-	PlaceCount       int `json:"placeCount"`
-	WithHoursCount   int `json:"withHoursCount"`
-	WithCuisineCount int `json:"withCuisineCount"`
-	WithRatingCount  int `json:"withRatingCount"`
-	LandmarkCount    int `json:"landmarkCount"`
+	PlaceCount       int
+	WithHoursCount   int
+	WithCuisineCount int
+	WithRatingCount  int
+	LandmarkCount    int
 	// PreviousRecordCount is 0 unless the import replaced a dataset of the same name.
-	PreviousRecordCount int  `json:"previousRecordCount"`
-	IsSampleRemoved     bool `json:"isSampleRemoved"`
+	PreviousRecordCount int
+	// RemovedCount counts the records of that dataset whose name the file no longer has in their tile.
+	RemovedCount    int
+	IsSampleRemoved bool
 	// IsSampleIgnored is true when a sample was not imported, because the database has real data.
-	IsSampleIgnored bool           `json:"isSampleIgnored"`
-	Skipped         []SkippedGroup `json:"skipped"`
-	Warnings        []string       `json:"warnings"`
+	IsSampleIgnored bool
+	Skipped         []SkippedGroup
+	Warnings        []string
 }
 
 // SkippedGroup counts the records that were skipped for one cause.
 type SkippedGroup struct {
-	Cause string `json:"cause"`
-	Count int    `json:"count"`
+	Cause string
+	Count int
 	// Examples holds the positions of the first records, each with its invalid value.
-	Examples []string `json:"examples"`
+	Examples []string
 }
 
-func newSummary(dataset string) Summary {
-	return Summary{Dataset: dataset, Skipped: []SkippedGroup{}, Warnings: []string{}}
-}
-
-func (s *Summary) addReplacedDataset(previous Dataset) {
+func (s *Summary) setReplacedDataset(previous Dataset, removedCount int) {
 	if previous.IsSample {
 		s.IsSampleRemoved = true
 	} else {
-		s.PreviousRecordCount = previous.RecordCount
+		s.PreviousRecordCount, s.RemovedCount = previous.RecordCount, removedCount
 	}
 }
 
@@ -110,7 +108,7 @@ func (s Summary) String() string {
 	}
 	report += formatCount("Records imported", s.RecordCount)
 	if s.PreviousRecordCount > 0 {
-		report += formatCount("Records replaced", s.PreviousRecordCount)
+		report += formatCount("Records before", s.PreviousRecordCount) + formatCount("Removed or renamed", s.RemovedCount)
 	}
 	report += formatCount("Records merged", s.MergedCount) +
 		formatCount("Places", s.PlaceCount) +

@@ -15,9 +15,10 @@ func TestSummaryCountsRecordsAndPlaces(t *testing.T) {
 		"Kumo,40.71,-74.05,ramen,,24/7\n"+
 		"Ember,40.72,-74.05,restaurant,,24/7\n", Options{})
 
-	expected := newSummary("restaurants")
-	expected.RecordCount, expected.MergedCount, expected.PlaceCount = 4, 1, 3
-	expected.WithHoursCount, expected.WithCuisineCount, expected.WithRatingCount = 3, 2, 1
+	expected := Summary{
+		Dataset: "restaurants", RecordCount: 4, MergedCount: 1, PlaceCount: 3,
+		WithHoursCount: 3, WithCuisineCount: 2, WithRatingCount: 1,
+	}
 	assert.Equal(t, expected, actual)
 }
 
@@ -26,6 +27,13 @@ func TestSummaryCountsMergesWithAnotherDataset(t *testing.T) {
 	importContent(t, importer, lucaOverpassJSON, mapOptions)
 
 	assert.Equal(t, 1, importContent(t, importer, lucaRatingCSV, ratingsOptions).MergedCount)
+}
+
+func TestSummaryCountsARemovedRecordAtATileEdgeOnce(t *testing.T) {
+	importer := createImporter(t)
+	importContent(t, importer, lucaCSV+"2,Kumo,40.7499,-74.0001\n", Options{})
+
+	assert.Equal(t, 1, importContent(t, importer, lucaCSV, Options{}).RemovedCount)
 }
 
 func TestSummaryOmitsThePlacesOfOtherDatasets(t *testing.T) {
@@ -63,7 +71,7 @@ func TestErrorForAFileWithoutUsableRecordsNamesTheCauses(t *testing.T) {
 
 func TestSummaryText(t *testing.T) {
 	summary := Summary{
-		Dataset: "portland", RecordCount: 2_010, PreviousRecordCount: 1_990, MergedCount: 10, PlaceCount: 2_000,
+		Dataset: "portland", RecordCount: 2_010, PreviousRecordCount: 1_990, RemovedCount: 7, MergedCount: 10, PlaceCount: 2_000,
 		WithHoursCount: 1_000, WithCuisineCount: 1_500, LandmarkCount: 85,
 		Skipped:  []SkippedGroup{{Cause: "missing name", Count: 3, Examples: []string{"node/4"}}},
 		Warnings: []string{"Ignored the column owner."},
@@ -71,7 +79,8 @@ func TestSummaryText(t *testing.T) {
 
 	assert.Equal(t, `Imported dataset "portland".
   Records imported       2,010
-  Records replaced       1,990
+  Records before         1,990
+  Removed or renamed         7
   Records merged            10
   Places                 2,000
     with hours           1,000   50%
