@@ -21,15 +21,20 @@ var parsingSteps = []func(spanList) spanList{
 	markRatings,
 	markPrices,
 	markClockTimes,
+	markCounts,
 	markAllergies,
+	markAvoidedIngredients,
+	markAlternativeDiets,
 	markProperNouns,
 	markLocations,
+	markLocationsBesideFood,
 	markWeekdayNames,
 	markOpeningHours,
 	groupNames,
 	groupFoods,
 	groupQualities,
 	applyNegations,
+	excludePastMeals,
 	markToppings,
 	joinAlternativeNames,
 	resolveSubject,
@@ -46,22 +51,35 @@ func parseClauses(text string) []clause {
 			continue
 		}
 		if end > start {
-			clauses = append(clauses, parseClause(slices.Clone(spans[start:end]), len(clauses) > 0))
+			clauseSpans := slices.Concat(findImpliedCue(clauses, spans[start]), spans[start:end])
+			clauses = append(clauses, parseClause(clauseSpans, len(clauses) > 0))
 		}
 		start = end + 1
 	}
 	return clauses
 }
 
-// isCorrection is also true for "no" before a pause: "sushi, no, tacos".
-func isCorrection(spans spanList, index int) bool {
-	current := spans[index]
-	// At the start, "make that" corrects the previous request instead.
-	if index == 0 && current.hasTag(tagReplacement) {
-		return false
+// findImpliedCue returns the "in" that the correction omits in "in Salem, sorry, Lowell".
+func findImpliedCue(previousClauses []clause, first *span) spanList {
+	if len(previousClauses) == 0 || !first.hasTag(tagUnknown) || first.hasPossessiveEnding() {
+		return nil
 	}
-	isNo := len(current.words) == 1 && current.words[0].Normalized == "no"
-	return current.hasTag(tagCorrection) || (isNo && spans.get(index+1).followsAny(",.!…—"))
+	previous := previousClauses[len(previousClauses)-1].spans
+	if last := previous[len(previous)-1]; isLocationFilter(last) && last.parts[0].hasTag(tagLocationCue) {
+		return last.parts[:1]
+	}
+	return nil
+}
+
+func isCorrection(spans spanList, index int) bool {
+	current, next := spans[index], spans.get(index+1)
+	if current.isWord("no") {
+		// "Sushi, no, tacos", "sushi no make it tacos" and "at 7, no 8", but not "sushi, no tacos".
+		return next.followsAny(",.!…—") || next.hasTag(tagReplacement) ||
+			(next.hasTag(tagNumber) && spans[:index].containsTag(tagNumber))
+	}
+	// At the start, "make that" corrects the previous request instead.
+	return current.hasTag(tagCorrection) && (index > 0 || !current.hasTag(tagReplacement))
 }
 
 func parseClause(spans spanList, followsCorrection bool) clause {
@@ -77,16 +95,16 @@ func (c clause) listSubjects() spanList {
 	return c.spans.selectByTag(tagFood, tagName, tagKeyword)
 }
 
-// listFilterSpans includes a diet inside a name, because "vegan kolaches" may not be one.
+// listFilterSpans includes a diet inside another span: "vegan kolaches" may not be a name, and
+// "no nuts or gluten" is only partly unsupported.
 func (c clause) listFilterSpans() spanList {
 	var filterSpans spanList
 	for _, s := range c.spans {
 		if s.filter != nil {
 			filterSpans = append(filterSpans, s)
-		} else if s.hasTag(tagName, tagKeyword, tagUnsupported) {
-			filterSpans = append(filterSpans, slices.DeleteFunc(slices.Clone(s.parts), func(part *span) bool {
-				return !isDietFilter(part)
-			})...)
+		}
+		if isNegated := s.hasTag(tagExcluded) || (s.filter != nil && s.filter.removed != nil); !isNegated {
+			filterSpans = append(filterSpans, s.parts.selectMatching(isDietFilter)...)
 		}
 	}
 	return filterSpans

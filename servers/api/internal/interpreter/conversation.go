@@ -42,7 +42,7 @@ func isFollowUp(spans spanList, previous *api.Intent) bool {
 // conversation uses the same words ("the kids are asleep"), so among unrelated
 // words they count only with a word about restaurants.
 func hasKnownTerms(spans spanList) bool {
-	hasFood := slices.ContainsFunc(spans, containsCategory)
+	hasFood := slices.ContainsFunc(spans, containsFoodOrDiet)
 	hasFilter := spans.containsTag(tagFilter, tagExcluded)
 	unrelatedCount := countUnrelatedSpans(spans)
 	switch {
@@ -53,20 +53,29 @@ func hasKnownTerms(spans spanList) bool {
 		return true
 	case hasFood || spans.containsTag(tagVenue):
 		return spans.containsTag(tagRequest) || unrelatedCount <= maxUnrelatedSpanCount
+	case spans.containsTag(tagName):
+		// "Marlowe's with a drive-thru", but not "Priya on Sunday".
+		return unrelatedCount == 0 && slices.ContainsFunc(spans, describesRestaurant)
 	default:
 		return unrelatedCount == 0
 	}
 }
 
-func containsCategory(s *span) bool {
-	return !s.hasTag(tagFilter) && s.parts.containsTag(tagCategory, tagFood)
+// describesRestaurant is false for a location, a distance or a time, which any topic can have.
+func describesRestaurant(s *span) bool {
+	return s.filter != nil && *s.filter != filter{} && s.filter.location == "" && s.filter.RadiusKm == 0 && s.filter.OpenAt == ""
 }
 
-// countUnrelatedSpans counts the unknown and ordinary words outside filters.
+func containsFoodOrDiet(s *span) bool {
+	hasDiet := isDietFilter(s) || slices.ContainsFunc(s.parts, isDietFilter)
+	return hasDiet || (!s.hasTag(tagFilter) && s.parts.containsTag(tagCategory, tagFood, tagAllergyPrefix, tagAllergySuffix))
+}
+
+// countUnrelatedSpans counts the unknown and ordinary words outside filters and capitalized names.
 func countUnrelatedSpans(spans spanList) int {
 	count := 0
 	for index, s := range spans {
-		if s.hasTag(tagFilter) {
+		if s.hasTag(tagFilter) || (s.hasTag(tagName, tagExcluded) && s.isCapitalized()) {
 			continue
 		}
 		// "A meeting" may be the occasion of a meal, and "the meeting" is another topic.

@@ -1,7 +1,10 @@
 package interpreter
 
 import (
+	"cmp"
+	"reflect"
 	"slices"
+	"strings"
 
 	"saybite/internal/api"
 	"saybite/internal/taxonomy"
@@ -20,19 +23,21 @@ type filter struct {
 	MinPriceLevel int         `yaml:"minPriceLevel"`
 	MaxPriceLevel int         `yaml:"maxPriceLevel"`
 	// PriceStep is -1 for "cheaper" and 1 for "fancier".
-	PriceStep  int        `yaml:"priceStep"`
-	IsAnyPrice bool       `yaml:"isAnyPrice"`
-	MinRating  float64    `yaml:"minRating"`
-	OpenNow    bool       `yaml:"openNow"`
-	OpenLate   bool       `yaml:"openLate"`
-	OpenAt     string     `yaml:"openAt"`
-	IsAnyTime  bool       `yaml:"isAnyTime"`
-	IsNear     bool       `yaml:"isNear"`
-	RadiusKm   float64    `yaml:"radiusKm"`
-	SortBy     api.SortBy `yaml:"sortBy"`
+	PriceStep  int     `yaml:"priceStep"`
+	IsAnyPrice bool    `yaml:"isAnyPrice"`
+	MinRating  float64 `yaml:"minRating"`
+	OpenNow    bool    `yaml:"openNow"`
+	OpenLate   bool    `yaml:"openLate"`
+	OpenAt     string  `yaml:"openAt"`
+	IsAnyTime  bool    `yaml:"isAnyTime"`
+	IsNear     bool    `yaml:"isNear"`
+	// IsAtDiner is true for "near me", which withdraws an earlier location.
+	IsAtDiner bool       `yaml:"isAtDiner"`
+	RadiusKm  float64    `yaml:"radiusKm"`
+	SortBy    api.SortBy `yaml:"sortBy"`
 
 	location string
-	// removed holds a negated diet or amenity.
+	// removed holds a negated or withdrawn filter.
 	removed *filter
 }
 
@@ -91,19 +96,43 @@ func setMinPriceLevel(intent *api.Intent, level int) {
 
 // applyHours lets "now" and another time replace each other.
 func (f *filter) applyHours(intent *api.Intent) {
-	if f.IsAnyTime {
+	switch {
+	case f.IsAnyTime:
 		intent.OpenNow, intent.OpenLate, intent.OpenAt = false, false, nil
+	case f.OpenNow:
+		intent.OpenNow, intent.OpenAt = true, nil
+	case f.OpenAt != "":
+		setOpenAt(intent, f.OpenAt)
 	}
 	intent.OpenLate = intent.OpenLate || f.OpenLate
-	if f.OpenNow {
-		intent.OpenNow, intent.OpenAt = true, nil
+}
+
+// setOpenAt keeps the earlier day if openAt has only a time, and the earlier time if it has only a
+// day. "today" alone means the rest of today, so it takes no time.
+func setOpenAt(intent *api.Intent, openAt string) {
+	day, clockTime := splitOpenAt(openAt)
+	if intent.OpenAt != nil {
+		previousDay, previousTime := splitOpenAt(*intent.OpenAt)
+		day = cmp.Or(day, previousDay)
+		if clockTime == "" && day != dayNames[todayIndex] {
+			clockTime = previousTime
+		} else if previousTime != "" {
+			// OpenLate came from the time that is being replaced.
+			intent.OpenLate = false
+		}
 	}
-	if f.OpenAt != "" {
-		intent.OpenNow, intent.OpenAt = false, new(f.OpenAt)
-	}
+	intent.OpenNow, intent.OpenAt = false, new(strings.TrimSpace(day+" "+clockTime))
+}
+
+func splitOpenAt(openAt string) (day, clockTime string) {
+	day = strings.TrimRight(openAt, digits+": ")
+	return day, strings.TrimSpace(strings.TrimPrefix(openAt, day))
 }
 
 func (f *filter) applyDistance(intent *api.Intent) {
+	if f.IsAtDiner {
+		intent.LocationQuery = nil
+	}
 	if f.IsNear {
 		intent.DistancePreference = api.DistancePreferenceNear
 	}
@@ -130,12 +159,26 @@ func (f *filter) getAlternative() *filter {
 	return &filter{Diet: alternativeDiets[f.Diet], Amenity: alternativeAmenities[f.Amenity]}
 }
 
-// removeFrom removes the filter's diet or amenity, and reports whether intent had it.
+// removeFrom resets the fields that the filter would set, and reports whether that changed intent.
 func (f *filter) removeFrom(intent *api.Intent) bool {
-	previousCount := len(intent.Dietary) + len(intent.Amenities)
-	intent.Dietary = slices.DeleteFunc(intent.Dietary, func(diet api.Diet) bool { return diet == f.Diet })
-	intent.Amenities = slices.DeleteFunc(intent.Amenities, func(amenity api.Amenity) bool { return amenity == f.Amenity })
-	return len(intent.Dietary)+len(intent.Amenities) < previousCount
+	previous := cloneIntent(*intent)
+	switch {
+	case f.Diet != "":
+		intent.Dietary = slices.DeleteFunc(intent.Dietary, func(diet api.Diet) bool { return diet == f.Diet })
+	case f.Amenity != "":
+		intent.Amenities = slices.DeleteFunc(intent.Amenities, func(amenity api.Amenity) bool { return amenity == f.Amenity })
+	case f.MinPriceLevel > 0, f.MaxPriceLevel > 0, f.PriceStep != 0:
+		intent.MinPriceLevel, intent.MaxPriceLevel = nil, nil
+	case f.MinRating > 0:
+		intent.MinRating = nil
+	case f.OpenNow, f.OpenLate, f.OpenAt != "":
+		intent.OpenNow, intent.OpenLate, intent.OpenAt = false, false, nil
+	case f.IsNear:
+		intent.DistancePreference, intent.RadiusKm, intent.SortBy = api.DistancePreferenceAny, nil, api.SortByScore
+	case f.location != "":
+		intent.LocationQuery = nil
+	}
+	return !reflect.DeepEqual(previous, *intent)
 }
 
 func isDietFilter(s *span) bool {
@@ -144,4 +187,8 @@ func isDietFilter(s *span) bool {
 
 func isDistanceFilter(s *span) bool {
 	return s.filter != nil && s.filter.IsNear
+}
+
+func isLocationFilter(s *span) bool {
+	return s.filter != nil && s.filter.location != ""
 }

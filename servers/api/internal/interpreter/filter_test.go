@@ -6,37 +6,6 @@ import (
 	"saybite/internal/api"
 )
 
-func TestDiets(t *testing.T) {
-	assertIntents(t, map[string]intent{
-		"kosher deli":            {Cuisine: new("deli"), Dietary: diets{api.DietKosher}},
-		"something plant-based":  {Dietary: diets{api.DietVegan}},
-		"I don't eat meat":       {Dietary: diets{api.DietVegetarian}},
-		"I have celiac disease":  {Dietary: diets{api.DietGlutenFree}},
-		"no gluten":              {Dietary: diets{api.DietGlutenFree}},
-		"I'm lactose intolerant": {Dietary: diets{api.DietDairyFree}},
-		"halal and gluten-free":  {Dietary: diets{api.DietHalal, api.DietGlutenFree}},
-	})
-}
-
-func TestOneWordAppliesToTwoDiets(t *testing.T) {
-	expected := intent{Dietary: diets{api.DietGlutenFree, api.DietDairyFree}}
-	assertIntents(t, map[string]intent{"gluten and dairy free": expected, "no dairy or gluten": expected})
-}
-
-func TestAlternativeDietsAreNotBothRequired(t *testing.T) {
-	assertIntents(t, map[string]intent{
-		"halal or kosher": {Dietary: diets{api.DietHalal}, UnsupportedTerms: terms{"or kosher"}},
-	})
-}
-
-func TestAllergiesAreUnsupported(t *testing.T) {
-	assertIntents(t, map[string]intent{
-		"I'm allergic to shellfish and sesame": {UnsupportedTerms: terms{"allergic to shellfish and sesame"}},
-		"Thai, I have a peanut allergy":        {Cuisine: new("thai"), UnsupportedTerms: terms{"peanut allergy"}},
-		"egg-free cupcakes":                    {Cuisine: new("cupcakes"), UnsupportedTerms: terms{"egg-free"}},
-	})
-}
-
 func TestAmenities(t *testing.T) {
 	for phrase, expected := range map[string]api.Amenity{
 		"with a drive-through":         api.AmenityDriveThrough,
@@ -67,9 +36,10 @@ func TestPriceWords(t *testing.T) {
 
 func TestNegatedPrice(t *testing.T) {
 	assertIntents(t, map[string]intent{
-		"nothing fancy":     {MaxPriceLevel: new(2)},
-		"not too expensive": {MaxPriceLevel: new(2)},
-		"not cheap":         {MinPriceLevel: new(2)},
+		"nothing fancy":              {MaxPriceLevel: new(2)},
+		"not too expensive":          {MaxPriceLevel: new(2)},
+		"I don't need anything posh": {MaxPriceLevel: new(2)},
+		"not cheap":                  {MinPriceLevel: new(2)},
 	})
 }
 
@@ -88,6 +58,7 @@ func TestRatings(t *testing.T) {
 		"three and a half stars": {MinRating: new(3.5)},
 		"rated above 4.2":        {MinRating: new(4.2)},
 		"a five-star place":      {MinRating: new(4.5)},
+		"3 or 4 stars":           {MinRating: new(3.0)},
 		"highly rated":           {MinRating: new(4.0)},
 	})
 }
@@ -118,10 +89,16 @@ func TestRadius(t *testing.T) {
 
 func TestOpenNow(t *testing.T) {
 	assertIntents(t, map[string]intent{
-		"what's still open":       {OpenNow: true},
-		"soup right now":          {Cuisine: new("soup"), OpenNow: true},
+		"what's still open": {OpenNow: true},
+		"soup right now":    {Cuisine: new("soup"), OpenNow: true},
+	})
+}
+
+func TestOpenAtAnotherTimeIsNotOpenNow(t *testing.T) {
+	assertIntents(t, map[string]intent{
 		"when does the deli open": {Cuisine: new("deli")},
 		"open for breakfast":      {Cuisine: new("breakfast")},
+		"open in three hours":     {UnsupportedTerms: terms{"in three hours"}},
 	})
 }
 
@@ -136,6 +113,9 @@ func TestOpenAt(t *testing.T) {
 		"open on Mondays":            "monday",
 		"lunch tomorrow":             "tomorrow 12:30",
 		"open until nine":            "20:59",
+		"half past five":             "17:30",
+		"at a quarter to nine am":    "08:45",
+		"later tonight":              "today",
 		"open before 8":              "07:59",
 	} {
 		assertIntents(t, map[string]intent{transcript: {OpenAt: &expected}})
@@ -156,7 +136,36 @@ func TestLateTimesAlsoSetOpenLate(t *testing.T) {
 func TestMealWithoutADayMeansNow(t *testing.T) {
 	assertIntents(t, map[string]intent{
 		"soup for lunch": {Cuisine: new("soup")},
-		"soup tonight":   {Cuisine: new("soup")},
 		"soup today":     {Cuisine: new("soup")},
+	})
+}
+
+func TestSecondDayIsUnsupported(t *testing.T) {
+	assertIntents(t, map[string]intent{
+		"open Thursday and Friday": {OpenAt: new("thursday"), UnsupportedTerms: terms{"friday"}},
+	})
+}
+
+func TestTimeWithoutAFieldIsUnsupported(t *testing.T) {
+	assertUnsupported(t, "in an hour", "in 40 minutes", "next week", "open in march", "not on friday")
+}
+
+func TestPartySizeIsUnsupported(t *testing.T) {
+	assertUnsupported(t, "table for six", "party of 9", "for eleven people")
+}
+
+func TestOppositeBoundIsUnsupported(t *testing.T) {
+	assertUnsupported(t, "more than six miles", "under 3 stars")
+}
+
+func TestNegatedLowerBoundIsARadius(t *testing.T) {
+	assertIntents(t, map[string]intent{"I won't walk more than 2 km": {RadiusKm: new(2.0), DistancePreference: near}})
+}
+
+func TestUnneededFilterSetsNothing(t *testing.T) {
+	expected := intent{Cuisine: new("soup")}
+	assertIntents(t, map[string]intent{
+		"soup, it doesn't have to be cheap": expected,
+		"soup, I don't care about wifi":     expected,
 	})
 }

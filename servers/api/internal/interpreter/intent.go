@@ -56,7 +56,7 @@ func (c clause) applySubjects(intent *api.Intent) {
 	if len(subjects) == 0 {
 		return
 	}
-	intent.Cuisine, intent.Keywords = nil, []string{}
+	clearSubject(intent)
 	for _, subject := range subjects {
 		text := subject.formatText()
 		if subject.hasTag(tagFood) {
@@ -68,7 +68,30 @@ func (c clause) applySubjects(intent *api.Intent) {
 		} else if intent.Cuisine == nil || !isSameTerm(*intent.Cuisine, text) {
 			intent.Keywords = appendTerm(intent.Keywords, text)
 		}
+		if modifier := formatUnknownModifier(subject); modifier != "" {
+			intent.UnsupportedTerms = appendTerm(intent.UnsupportedTerms, modifier)
+		}
 	}
+}
+
+// formatUnknownModifier returns "salem" for "Salem pizza". If no restaurant has that name, the
+// search returns any pizza, so the intent must report the word that it then ignores.
+func formatUnknownModifier(subject *span) string {
+	modifier := subject.parts[:max(subject.parts.findIndex(tagCategory), 0)]
+	if !modifier.containsTag(tagUnknown, tagLocationNoun) || isNameOnly(subject) {
+		return ""
+	}
+	return strings.ToLower(joinSpans(modifier).formatText())
+}
+
+// clearSubject also removes the unknown modifier of each keyword.
+func clearSubject(intent *api.Intent) {
+	intent.UnsupportedTerms = slices.DeleteFunc(intent.UnsupportedTerms, func(term string) bool {
+		return slices.ContainsFunc(intent.Keywords, func(keyword string) bool {
+			return strings.HasPrefix(strings.ToLower(keyword), term)
+		})
+	})
+	intent.Cuisine, intent.Keywords = nil, []string{}
 }
 
 func (c clause) applyExclusions(intent *api.Intent) {
@@ -76,7 +99,7 @@ func (c clause) applyExclusions(intent *api.Intent) {
 		for _, term := range listExcludedTerms(excluded) {
 			intent.ExcludedTerms = appendTerm(intent.ExcludedTerms, term)
 			if isSameTerm(formatSearchText(*intent), term) {
-				intent.Cuisine, intent.Keywords = nil, []string{}
+				clearSubject(intent)
 			}
 		}
 	}
@@ -96,7 +119,8 @@ func (c clause) applyFilters(intent *api.Intent) {
 		}
 		s.filter.applyTo(intent)
 		// "No patio" withdraws an earlier request for one. The search cannot require its absence.
-		if s.filter.removed != nil && !s.filter.removed.removeFrom(intent) && !c.isReplacement {
+		isWithdrawal := c.isReplacement || s.parts.containsTag(tagWithdrawal)
+		if s.filter.removed != nil && !s.filter.removed.removeFrom(intent) && !isWithdrawal {
 			intent.UnsupportedTerms = appendTerm(intent.UnsupportedTerms, strings.ToLower(s.formatText()))
 		}
 	}
@@ -105,10 +129,8 @@ func (c clause) applyFilters(intent *api.Intent) {
 // applyLocation joins "on Elm Street in Salem" into "Elm Street, Salem".
 func (c clause) applyLocation(intent *api.Intent) {
 	var locations []string
-	for _, s := range c.spans.selectByTag(tagFilter) {
-		if s.filter.location != "" {
-			locations = append(locations, s.filter.location)
-		}
+	for _, s := range c.spans.selectMatching(isLocationFilter) {
+		locations = append(locations, s.filter.location)
 	}
 	if len(locations) > 0 {
 		intent.LocationQuery = new(truncateText(strings.Join(locations, ", "), maxLocationLength))

@@ -124,7 +124,7 @@ func isNameSuffix(spans spanList, index int) bool {
 		return current.isCapitalized()
 	case !previous.hasTag(tagUnknown):
 		return false
-	case current.words[0].Normalized == "a":
+	case current.isWord("a"):
 		// It is no article without a noun after it.
 		return index+1 == len(spans) || spans[index+1].hasTag(tagLocationCue, tagOpen)
 	default:

@@ -5,46 +5,10 @@ import "slices"
 // maxNegationGap is the most filler spans between a negation and what it negates: "not really in the mood for pizza".
 const maxNegationGap = 3
 
-// markAllergies makes "allergic to shellfish" and "nut free" unsupported, and
-// keeps their foods out of the search. Gluten has phrases of its own.
-func markAllergies(spans spanList) spanList {
-	for index := 0; index < len(spans); index++ {
-		start, end := index, index+1
-		if spans[index].hasTag(tagAllergyPrefix) {
-			end = findLastAllergen(spans, index, 1) + 1
-		} else if spans[index].hasTag(tagAllergySuffix) {
-			start = findLastAllergen(spans, index, -1)
-		}
-		if end-start > 1 {
-			spans, index = spans.mergeRange(start, end, tagUnsupported), start
-		}
-	}
-	return spans
-}
-
-// findLastAllergen follows a list such as "nuts and sesame" from cueIndex, in the direction of step.
-func findLastAllergen(spans spanList, cueIndex, step int) int {
-	isAllergen := func(index int) bool { return spans.get(index).hasTag(tagCategory, tagUnknown) }
-	if !isAllergen(cueIndex + step) {
-		return cueIndex
-	}
-	index := cueIndex + step
-	for {
-		switch next := spans.get(index + step); {
-		case next.hasTag(tagAnd, tagOr) && isAllergen(index+2*step):
-			index += 2 * step
-		case next.category != nil && !isNotIngredient(next.category):
-			index += step
-		default:
-			return index
-		}
-	}
-}
-
-// applyNegations reads "anything but pizza", "not too expensive" and "no smoking".
+// applyNegations reads "anything but pizza", "not too expensive", "no smoking" and "forget the patio".
 func applyNegations(spans spanList) spanList {
 	for index := 0; index < len(spans); index++ {
-		if !spans[index].hasTag(tagNegation) {
+		if !spans[index].hasTag(tagNegation, tagWithdrawal) {
 			continue
 		}
 		targetIndex := findNegationTarget(spans, index)
@@ -60,17 +24,29 @@ func applyNegations(spans spanList) spanList {
 	return spans
 }
 
+// excludePastMeals reads "we just had pizza" as a request for something else.
+func excludePastMeals(spans spanList) spanList {
+	for index, current := range spans {
+		if current.hasTag(tagPastMeal) && isExcludable(spans.get(index+1)) {
+			excludeList(spans, index+1)
+		}
+	}
+	return spans
+}
+
 // findNegationTarget returns the index of the negated span, or -1.
 func findNegationTarget(spans spanList, negationIndex int) int {
-	for index := negationIndex + 1; index < len(spans) && index <= negationIndex+1+maxNegationGap; index++ {
-		switch current := spans[index]; {
-		case current.followsPause(), current.hasTag(tagAnd, tagClauseStart):
-			return -1
-		case current.hasTag(tagFilter, tagFood, tagName, tagKeyword, tagCandidate, tagUnsupported):
+	for index := negationIndex + 1; index <= negationIndex+1+maxNegationGap && !endsScope(spans.get(index)); index++ {
+		if spans.get(index).hasTag(tagFilter, tagFood, tagName, tagKeyword, tagCandidate, tagUnsupported) {
 			return index
 		}
 	}
 	return -1
+}
+
+// endsScope reports whether s is beyond the reach of a negation or an allergy before it.
+func endsScope(s *span) bool {
+	return s.followsPause() || s.hasTag(tagAnd, tagClauseStart)
 }
 
 // isExcludable is false for an ingredient, which no record rules out: "no onions".
@@ -89,16 +65,15 @@ func excludeList(spans spanList, index int) {
 func negateFilter(spans spanList, negationIndex, targetIndex int) spanList {
 	var opposite filter
 	switch negated := spans[targetIndex].filter; {
+	case spans[negationIndex].hasTag(tagWithdrawal), spans[targetIndex].hasTag(tagDay),
+		negated.Diet != "", negated.Amenity != "", negated.location != "":
+		opposite.removed = negated
 	case negated.MinPriceLevel > 0:
 		opposite.MaxPriceLevel = max(negated.MinPriceLevel-1, lowestPriceLevel)
 	case negated.MaxPriceLevel > 0:
 		opposite.MinPriceLevel = budgetPriceLevel
 	case negated.PriceStep != 0:
 		opposite.MaxPriceLevel = budgetPriceLevel
-	case negated.Diet != "" || negated.Amenity != "":
-		opposite.removed = negated
-	case negated.location != "":
-		return spans.mergeRange(negationIndex, targetIndex+1, tagUnsupported)
 	default:
 		// "Not more than two miles away" and "isn't there anything open?" mean the filter itself.
 		return spans

@@ -49,6 +49,14 @@ func assertIntents(t *testing.T, expectedByTranscript map[string]intent) {
 	}
 }
 
+// assertUnsupported asserts that each phrase, after a food, is reported and changes nothing else.
+func assertUnsupported(t *testing.T, phrases ...string) {
+	t.Helper()
+	for _, phrase := range phrases {
+		assertIntents(t, map[string]intent{"oysters " + phrase: {Cuisine: new("oysters"), UnsupportedTerms: terms{phrase}}})
+	}
+}
+
 func encodeJSON(t *testing.T, value any) string {
 	t.Helper()
 	encoded, err := json.Marshal(value)
@@ -117,6 +125,7 @@ func TestPartsOfARequestInAnyOrder(t *testing.T) {
 func FuzzIntentMatchesSchema(f *testing.F) {
 	for _, seed := range []string{
 		"cheap vegan Thai, no wait, tacos or pizza near Elm St. open Sunday until 7:30 pm within 2.5 miles",
+		"no soy, fish or gluten, Elm Square tacos in Salem, sorry, Lowell at half past 6 for 4 people, forget the patio",
 		"not allergic to nut-free 5 stars under $10 at",
 		"take me to B. & O'Neil's Wok-a-Way in the Box instead",
 		"within 0 feet", "within 4000000000 miles", "open at 24:00", "open at 99:99 pm", "\x00\xff ﷺ ½ 拉面",
@@ -141,8 +150,8 @@ func FuzzIntentMatchesSchema(f *testing.F) {
 
 func BenchmarkInterpretRequest(b *testing.B) {
 	transcripts := []string{
-		"good ramen nearby",
-		"cheap Thai food open late",
+		"decent udon close by",
+		"affordable Greek food open late",
 		"is there a Marlowe's Kitchen on Elm Street that delivers",
 		"um I'd like sushi, no wait, vegan tacos within two miles with at least four stars",
 		"can you find a romantic restaurant with outdoor seating that's open Sunday at 7 pm but not too expensive",

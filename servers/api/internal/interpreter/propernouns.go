@@ -8,7 +8,7 @@ import (
 )
 
 // markProperNouns finds the known words that belong to a name, by their capitals
-// ("Good Times") or their punctuation ("Wok-a-Way", "A&B"). Speech recognizers
+// ("Good Times") or their punctuation ("Wok-a-Way", "A&B", "grab n dash"). Speech recognizers
 // write both for the names that they know.
 func markProperNouns(spans spanList) spanList {
 	trustsCapitals := hasSentenceCase(spans)
@@ -81,7 +81,7 @@ func startsName(first, next *span) bool {
 	if first.hasTag(tagOrdinary) && next.hasTag(tagCategory) {
 		return true
 	}
-	// "Not Your Average" is a name, and "Not Wendy's" is a negation.
+	// "Not Just Soup" is a name, and "Not Marlowe's" is a negation.
 	canNextStartName := isNamePart(next) || next.hasTag(tagPraise, tagQuality, tagNamePrefix, tagDistrict)
 	return !canNextStartName && !first.hasTag(tagRequest, tagNameCue, tagLocationCue, tagArticle, tagFilter, tagOpen)
 }
@@ -103,7 +103,8 @@ func isPunctuatedAsName(spans spanList, index int) bool {
 	touchesAmpersand := slices.ContainsFunc(spanList{previous, next}, func(s *span) bool {
 		return s.hasTag(tagAnd) && s.words[0].Text == "&"
 	})
-	return (touchesAmpersand && current.isCapitalized() && current.filter == nil) ||
+	touchesN := (previous.isWord("n") || next.isWord("n")) && !current.hasTag(tagRequest, tagNameCue)
+	return (touchesAmpersand && current.isCapitalized() && current.filter == nil) || touchesN ||
 		isHyphenatedName(previous, current) || isHyphenatedName(current, next)
 }
 
@@ -114,7 +115,7 @@ func isHyphenatedName(first, second *span) bool {
 		!first.hasTag(tagNegation, tagFilter) && (second.isCapitalized() || len(second.words[0].Text) <= 2)
 }
 
-// markWeekdayNames keeps the weekday in "Ruby Tuesday".
+// markWeekdayNames keeps the weekday in "Violet Tuesday".
 func markWeekdayNames(spans spanList) spanList {
 	for index, current := range spans {
 		isWeekday := current.hasTag(tagDay) && current.value < weekdayCount

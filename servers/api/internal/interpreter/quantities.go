@@ -3,6 +3,7 @@ package interpreter
 import (
 	"math"
 	"strconv"
+	"strings"
 )
 
 const (
@@ -50,6 +51,10 @@ func markDistances(spans spanList) spanList {
 		if !unit.hasTag(tagDistanceUnit) || !amount.hasTag(tagNumber, tagIndefinite) {
 			continue
 		}
+		if isDuration(spans.get(index-1), unit) || isOppositeBound(spans, index, tagLowerBound) {
+			spans = spans.mergeRange(index-1, index+2, tagUnsupported)
+			continue
+		}
 		radiusKm := unit.value
 		if amount.hasTag(tagNumber) {
 			radiusKm *= amount.value
@@ -60,20 +65,43 @@ func markDistances(spans spanList) spanList {
 	return spans
 }
 
-// markRatings reads "four stars" and "rated at least 4.5" as a minimum rating.
+// isDuration separates "in ten minutes" from "within ten minutes" and "in ten minutes' walk".
+func isDuration(cue, unit *span) bool {
+	return cue.isWord("in") && len(unit.words) == 1 && strings.HasPrefix(unit.words[0].Normalized, "min")
+}
+
+// isOppositeBound reports whether the amount at index follows bound, which no field of the intent
+// expresses for it: "more than five miles", unless a negation reverses it.
+func isOppositeBound(spans spanList, index int, bound tag) bool {
+	return spans.get(index-1).hasTag(bound) && !spans[:index].containsTag(tagNegation)
+}
+
+// markRatings reads "four stars", "rated at least 4.5" and "3 or 4 stars" as a minimum rating.
 func markRatings(spans spanList) spanList {
-	for index, current := range spans {
-		cueIndex := index - 1
+	for index := 0; index < len(spans); index++ {
+		if !isRatingValue(spans[index]) {
+			continue
+		}
+		cueIndex, end := index-1, index+1
 		for spans.get(cueIndex).hasTag(tagLowerBound, tagNameLink) {
 			cueIndex--
 		}
-		isRating := spans.get(index+1).hasTag(tagRating) || spans.get(cueIndex).hasTag(tagRating)
-		// In "the best rated one", "one" is a pronoun.
-		if isRating && current.hasTag(tagNumber) && current.value > 1 && current.value <= maxRating {
-			current.setFilter(filter{MinRating: min(current.value, maxMinRating)})
+		if spans.get(end).hasTag(tagOr, tagUntil) && isRatingValue(spans.get(end+1)) {
+			end += 2
+		}
+		switch hasUnit := spans.get(end).hasTag(tagRating); {
+		case hasUnit && isOppositeBound(spans, index, tagUpperBound):
+			spans = spans.mergeRange(index-1, end+1, tagUnsupported)
+		case hasUnit, spans.get(cueIndex).hasTag(tagRating):
+			spans = spans.mergeIntoFilter(index, end, filter{MinRating: min(spans[index].value, spans[end-1].value, maxMinRating)})
 		}
 	}
 	return spans
+}
+
+// isRatingValue is false for 1, because "one" is a pronoun in "the best rated one".
+func isRatingValue(s *span) bool {
+	return s.hasTag(tagNumber) && s.value > 1 && s.value <= maxRating
 }
 
 // markPrices reads "$15", "ten bucks" and "under 20" as a price level.
@@ -99,4 +127,26 @@ func getPriceLevel(amount float64) int {
 		}
 	}
 	return highestPriceLevel
+}
+
+// markCounts makes a party size or a delay unsupported: "a table for six", "ten people", "in an hour".
+func markCounts(spans spanList) spanList {
+	for index := 0; index < len(spans); index++ {
+		amount, previous, start, end := spans[index], spans.get(index-1), index, index+1
+		if previous.hasTag(tagNameLink, tagLocationCue, tagFeatureCue, tagUpperBound) || previous.isWord("within") {
+			start--
+		}
+		hasCue := amount.hasTag(tagNumber) && spans.get(start-1).hasTag(tagCountCue)
+		hasUnit := amount.hasTag(tagNumber, tagIndefinite) && spans.get(end).hasTag(tagCountUnit)
+		if hasCue {
+			start--
+		}
+		if hasUnit {
+			end++
+		}
+		if hasCue || hasUnit {
+			spans, index = spans.mergeRange(start, end, tagUnsupported), start
+		}
+	}
+	return spans
 }

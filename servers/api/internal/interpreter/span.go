@@ -51,6 +51,10 @@ func (s *span) formatText() string {
 	}), " ")
 }
 
+func (s *span) isWord(normalizedWord string) bool {
+	return len(s.words) == 1 && s.words[0].Normalized == normalizedWord
+}
+
 // followsAny reports whether the text before the span has any of characters.
 func (s *span) followsAny(characters string) bool {
 	return len(s.words) > 0 && strings.ContainsAny(s.words[0].Separator, characters)
@@ -99,22 +103,32 @@ func (spans spanList) containsTag(tags ...tag) bool {
 }
 
 func (spans spanList) selectByTag(tags ...tag) spanList {
+	return spans.selectMatching(func(s *span) bool { return s.hasTag(tags...) })
+}
+
+func (spans spanList) selectMatching(matches func(*span) bool) spanList {
 	var selected spanList
 	for _, s := range spans {
-		if s.hasTag(tags...) {
+		if matches(s) {
 			selected = append(selected, s)
 		}
 	}
 	return selected
 }
 
+// joinSpans returns one span, without tags, that has the words of parts.
+func joinSpans(parts spanList) *span {
+	joined := &span{parts: slices.Clone(parts)}
+	for _, part := range parts {
+		joined.words = append(joined.words, part.words...)
+	}
+	return joined
+}
+
 // mergeRange replaces spans[start:end] with one span that has newTag.
 func (spans spanList) mergeRange(start, end int, newTag tag) spanList {
-	merged := &span{parts: slices.Clone(spans[start:end])}
+	merged := joinSpans(spans[start:end])
 	merged.setTag(newTag)
-	for _, part := range merged.parts {
-		merged.words = append(merged.words, part.words...)
-	}
 	return slices.Replace(spans, start, end, merged)
 }
 

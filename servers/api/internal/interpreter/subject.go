@@ -83,11 +83,19 @@ func listUnknownStems(subject *span) []string {
 	return dropUnlessAll(stems, taxonomy.IsOptionalNameWord)
 }
 
-// isNameOnly is false when the unknown words may be adjectives: they precede a
-// known food, and are not spelled as a name.
+// dishPrepositions introduce a modifier after a food, as in "tacos al carbon".
+var dishPrepositions = []string{"al", "alla", "alle", "au", "aux", "con", "de", "di", "en"}
+
+// isNameOnly is false when the unknown words may describe a known food: they precede it
+// or follow one of dishPrepositions, and are not spelled as a name.
 func isNameOnly(subject *span) bool {
 	parts := subject.parts
-	if !parts.containsTag(tagCategory) || parts[len(parts)-1].hasTag(tagUnknown) {
+	foodIndex := parts.findIndex(tagCategory)
+	if foodIndex < 0 {
+		return true
+	}
+	hasPreposition := parts[foodIndex].category.IsMenuItem() && slices.ContainsFunc(dishPrepositions, parts.get(foodIndex+1).isWord)
+	if parts[len(parts)-1].hasTag(tagUnknown) && !hasPreposition {
 		return true
 	}
 	return parts.containsTag(tagUnknown) &&

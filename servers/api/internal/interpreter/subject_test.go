@@ -61,6 +61,7 @@ func TestSubjectIsName(t *testing.T) {
 	for text, expected := range map[string]bool{
 		"surstromming": true, "burger baron": true, "enzo's pizza": true, "Harbor Moon Wings": true,
 		"colossal burger": false, "Tasty Burger": false, "noodle house": false, "something to eat": false,
+		"tacos al carbon": false, "Tacos de Lupe": true,
 	} {
 		assert.Equal(t, expected, interpreter.ExtractSubject(text).IsName, text)
 	}

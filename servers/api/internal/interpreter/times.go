@@ -8,7 +8,8 @@ import (
 
 const (
 	minutesPerHour = 60
-	minutesPerDay  = 24 * minutesPerHour
+	hoursPerDay    = 24
+	minutesPerDay  = hoursPerDay * minutesPerHour
 	noonHour       = 12
 	// A time from lateHour until dawnHour is late at night.
 	lateHour = 22
@@ -30,14 +31,29 @@ func markClockTimes(spans spanList) spanList {
 			continue
 		}
 		hour, minute, end := readClockDigits(spans, index)
-		if hour > 24 || minute >= minutesPerHour || !isClockTime(spans, index, end) {
+		if hour > hoursPerDay || minute >= minutesPerHour || !isClockTime(spans, index, end) {
 			continue
 		}
-		hour = convertTo24Hour(hour, spans, spans.get(index-1), spans.get(end))
-		spans = spans.mergeRange(index, end, tagClockTime)
-		spans[index].value = float64(hour) + float64(minute)/minutesPerHour
+		start, offsetHours := readSpokenFraction(spans, index)
+		hour = convertTo24Hour(hour, spans, spans.get(start-1), spans.get(end))
+		spans, index = spans.mergeRange(start, end, tagClockTime), start
+		spans[index].value = math.Mod(float64(hoursPerDay+hour)+float64(minute)/minutesPerHour+offsetHours, hoursPerDay)
 	}
 	return spans
+}
+
+// readSpokenFraction reads "half past" or "a quarter to" before the hour at index.
+func readSpokenFraction(spans spanList, index int) (start int, offsetHours float64) {
+	fraction, direction := spans.get(index-2), spans.get(index-1)
+	isFraction := fraction.hasTag(tagNumber) && fraction.value < 1
+	switch {
+	case isFraction && direction.hasTag(tagAfter):
+		return index - 2, fraction.value
+	case isFraction && direction.hasTag(tagUntil):
+		return index - 2, -fraction.value
+	default:
+		return index, 0
+	}
 }
 
 func readClockDigits(spans spanList, index int) (hour, minute, end int) {
@@ -57,7 +73,7 @@ func isClockTime(spans spanList, start, end int) bool {
 	if next.hasTag(tagAM, tagPM, tagOClock) || (end-start > 1 && spans[end-1].followsAny(":")) {
 		return true
 	}
-	// "At 12 Oak Street" and "at Five Guys" are not times.
+	// "At 12 Oak Street" and "at Nine Lanterns" are not times.
 	return spans.get(start-1).hasTag(tagAt, tagUntil, tagAfter, tagBefore) && !next.hasTag(tagUnknown, tagLocationNoun)
 }
 
@@ -91,15 +107,38 @@ func convertTo24Hour(hour int, spans spanList, cue, suffix *span) int {
 
 func countHoursApart(hour int, otherHour float64) float64 {
 	difference := math.Abs(float64(hour) - otherHour)
-	return min(difference, 24-difference)
+	return min(difference, hoursPerDay-difference)
 }
 
 func isMorningFood(s *span) bool {
 	return s.category != nil && slices.Contains([]string{"breakfast", "brunch", "coffee", "bagel", "bakery"}, s.category.ID)
 }
 
-// markOpeningHours turns the day, the time and the word "open" into one filter.
+// markOpeningHours turns the day, the time and the word "open" into one filter, on the first of them.
+// The intent has one day and one time, so further ones are unsupported.
 func markOpeningHours(spans spanList) spanList {
+	hours := buildHoursFilter(spans)
+	if hours == (filter{}) {
+		return spans
+	}
+	for _, repeatedTag := range []tag{tagDay, tagClockTime} {
+		repeated := spans.selectByTag(repeatedTag)
+		for _, s := range repeated {
+			if s.value != repeated[0].value {
+				s.setTag(tagUnsupported)
+			}
+		}
+	}
+	for index, s := range spans.selectByTag(tagOpen, tagDay, tagClockTime, tagLaterToday) {
+		s.tags, s.filter = slices.Concat(s.tags, []tag{tagFilter}), &filter{}
+		if index == 0 {
+			s.filter = &hours
+		}
+	}
+	return spans
+}
+
+func buildHoursFilter(spans spanList) filter {
 	asksIfOpen := spans.containsTag(tagOpen) && !spans.containsTag(tagHoursQuestion)
 	dayIndex, hasDay := findDay(spans)
 	// "Tacos today" and "tacos for lunch" mean now, unless the request asks what is open then.
@@ -108,29 +147,28 @@ func markOpeningHours(spans spanList) spanList {
 		return s.filter != nil && (s.filter.OpenLate || s.filter.OpenNow)
 	})
 
-	var hours filter
 	switch timeIndex, partIndex := spans.findIndex(tagClockTime), spans.findIndex(tagDayPart); {
 	case timeIndex >= 0:
-		hours = buildTimeFilter(spans, timeIndex)
+		return buildTimeFilter(spans, timeIndex)
 	case isScheduled && partIndex >= 0 && !hasHoursFilter:
-		hours = buildTimeFilter(spans, partIndex)
+		return buildTimeFilter(spans, partIndex)
 	case isScheduled && hasDay && (dayIndex != todayIndex || !hasHoursFilter):
-		hours = filter{OpenAt: dayNames[dayIndex]}
-	case asksIfOpen && !hasHoursFilter && !asksForBreakfastHours(spans):
-		hours = filter{OpenNow: true}
+		return filter{OpenAt: dayNames[dayIndex]}
+	case hasHoursFilter:
+		return filter{}
+	case spans.containsTag(tagLaterToday) && !spans.containsTag(tagHoursQuestion):
+		return filter{OpenAt: dayNames[todayIndex]}
 	default:
-		return spans
+		return filter{OpenNow: asksIfOpen && !asksForOtherHours(spans)}
 	}
-	for _, s := range spans.selectByTag(tagOpen, tagDay, tagClockTime) {
-		s.tags, s.filter = slices.Concat(s.tags, []tag{tagFilter}), &hours
-	}
-	return spans
 }
 
-// asksForBreakfastHours is true for "open for breakfast", which the subject answers.
-func asksForBreakfastHours(spans spanList) bool {
+// asksForOtherHours is true for "open in an hour", and for "open for breakfast", which the subject answers.
+func asksForOtherHours(spans spanList) bool {
 	openIndex := spans.findIndex(tagOpen)
-	return spans.get(openIndex+1).hasTag(tagFeatureCue) && isMorningFood(spans.get(openIndex+2))
+	next := spans.get(openIndex + 1)
+	isDelay := next.hasTag(tagUnsupported) && next.parts.get(0).isWord("in")
+	return isDelay || (next.hasTag(tagFeatureCue) && isMorningFood(spans.get(openIndex+2)))
 }
 
 func findDay(spans spanList) (dayIndex int, hasDay bool) {

@@ -20,10 +20,14 @@ func classifyUnknownPhrase(spans spanList, start, end int) tag {
 	phrase, next := spans[start:end], spans.get(end)
 	cue, isIndefinite := findCue(spans, start)
 	hasCategory := phrase.containsTag(tagCategory)
-	followsNameCue := (cue.hasTag(tagNameCue) || isSortFilter(cue)) && !isIndefinite
+	// In "harvest near me", the phrase is all that the request asks for.
+	isRequested := (start == 0 || cue.hasTag(tagRequest)) && isDistanceFilter(next) && end+1 == len(spans)
+	followsNameCue := (cue.hasTag(tagNameCue) || isSortFilter(cue) || isRequested) && !isIndefinite
 	followsFoodCue := cue.hasTag(tagFoodCue) && !strings.HasSuffix(spans[start].words[0].Normalized, "ly")
 
 	switch {
+	case isSpelledAsName(phrase, start) && isIncidentalName(spans, start, end):
+		return tagCandidate
 	case len(phrase) == len(spans), isSpelledAsName(phrase, start):
 		return tagName
 	case hasOnlyEnglishWords(phrase) && isDescription(spans, start, end, followsNameCue || followsFoodCue, isIndefinite):
@@ -44,6 +48,17 @@ func classifyUnknownPhrase(spans spanList, start, end int) tag {
 	}
 }
 
+// isIncidentalName is true for the name of a person, team or town that must not displace a food:
+// "sushi with Priya" and "Priya wants sushi", but not "sushi from Luca" or "sushi, maybe Luca's".
+func isIncidentalName(spans spanList, start, end int) bool {
+	phrase := spans[start:end]
+	cue, isIndefinite := findCue(spans, start)
+	isRestaurant := isIndefinite || cue.hasTag(tagNameCue, tagFoodCue, tagRequest) || isSortFilter(cue) ||
+		phrase.containsTag(tagCategory, tagNameSuffix) || slices.ContainsFunc(phrase, (*span).hasPossessiveEnding)
+	asksForFood := spans.get(end).hasTag(tagRequest) && spans[end:].containsTag(tagCategory)
+	return !isRestaurant && (asksForFood || spans[:start].containsTag(tagCategory))
+}
+
 // describesGenericPlace is true for the rest of "a restaurant ...", which asks for no
 // particular one. One word after "with" or "has" may still be a food.
 func describesGenericPlace(spans spanList, start, end int) bool {
@@ -59,8 +74,9 @@ func findCue(spans spanList, start int) (cue *span, isIndefinite bool) {
 	for ; spans.get(index).hasTag(tagArticle, tagIndefinite, tagPraise, tagQuality); index-- {
 		isIndefinite = isIndefinite || spans[index].hasTag(tagIndefinite)
 	}
-	// After a noun, "is" introduces a description: "which diner is dodgy".
-	if spans.get(index).hasTag(tagIs) && spans.get(index-1).hasTag(tagCategory, tagDining, tagVenue, tagQuality, tagQualityNoun) {
+	// After a noun, "is" introduces a description: "which diner is dodgy", but not "what kind of diner is the luca".
+	isDefinite := spans.get(index+1).hasTag(tagArticle) && !isSuperlative(spans[start])
+	if spans.get(index).hasTag(tagIs) && !isDefinite && spans.get(index-1).hasTag(tagCategory, tagDining, tagVenue, tagQuality, tagQualityNoun) {
 		return &span{}, isIndefinite
 	}
 	return spans.get(index), isIndefinite

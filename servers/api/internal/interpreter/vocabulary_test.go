@@ -28,8 +28,7 @@ func TestFiltersUseValuesOfTheSchema(t *testing.T) {
 func TestVocabularyHidesNoCategory(t *testing.T) {
 	var hiddenPhrases []string
 	for phrase := range meaningsByPhrase {
-		stems := taxonomy.TokenizeText(phrase)
-		if _, wordCount := taxonomy.MatchCategory(stems); wordCount == len(stems) {
+		if taxonomy.FindCategory(phrase) != nil {
 			hiddenPhrases = append(hiddenPhrases, phrase)
 		}
 	}

@@ -58,6 +58,11 @@ func MatchCategory(stems []string) (category *Category, wordCount int) {
 	return category, wordCount
 }
 
+// FindCategory returns the category that the whole of phrase names, or nil.
+func FindCategory(phrase string) *Category {
+	return categoryIndex.findCategory(phrase)
+}
+
 // ListWords returns the normalized words of every category and diet, with repetitions.
 func ListWords() []string {
 	phrases := slices.Clone(categoryIndex.spellings)

@@ -4,17 +4,14 @@
 
 # Diets
 - filter: { diet: vegetarian }
-  phrases: no|without meat, dont|doesnt|cant|cannot|not eat|eating meat, non meat,
+  phrases: no|without meat or|and fish,
     veggie food|option|options|place|places|restaurant|restaurants|friendly|menu|meal|meals
 - filter: { diet: vegan }
   phrases: no|without animal products
 - filter: { diet: gluten_free }
-  phrases: celiac|celiacs|coeliac|coeliacs disease?, no|without|avoid|avoiding gluten, gf,
-    dont|doesnt|cant|cannot|not eat|have|do gluten, allergic|intolerant|sensitive to gluten,
-    gluten allergy|allergies|intolerant|intolerance|sensitive|sensitivity|friendly
+  phrases: celiac|celiacs|coeliac|coeliacs disease?, gf, gluten friendly
 - filter: { diet: dairy_free }
-  phrases: lactose intolerant|intolerance, no|without|avoid|avoiding dairy|lactose,
-    dont|doesnt|cant|cannot|not eat|have|do dairy|lactose
+  phrases: lactose intolerant|intolerance
 
 # Amenities
 - filter: { amenity: drive_through }
@@ -29,7 +26,7 @@
     takeout|takeaway|carryout|takeouts service?, take|carry out|outs service?, take away|home, to go, pick up,
     pickup, curbside, curb side?
 - filter: { amenity: delivery }
-  phrases: delivery service?, deliver, delivers, delivered, delivering, deliveries, order in
+  phrases: free? delivery service?, deliver, delivers, delivered, delivering, deliveries, order in
 - filter: { amenity: wifi }
   phrases: free? wifi|internet|wireless access|connection?, free? wi fi, hotspot, wlan
 - filter: { amenity: wheelchair }
@@ -87,7 +84,8 @@
   phrases: fancier, pricier, classier, more expensive|upscale|fancy
 - filter: { isAnyPrice: true }
   phrases: any price, price|cost|money doesnt matter, price|cost|money does not matter,
-    price|cost|money is no object|issue, dont care about the? price|cost|money, regardless of price|cost
+    price|cost|money is no object|issue, dont care about the? price|cost|money, regardless of price|cost,
+    forget about? the? price|cost, never mind the price|cost
 
 # Rating. "Good" and "best" set nothing, because the score already favors a high rating.
 - filter: { minRating: 4 }
@@ -106,7 +104,7 @@
     late, latenight, late night|nite, late at night, open|opened later|latest, open the latest,
     after hours, night owl|owls, middle of the night
 - filter: { isAnyTime: true }
-  phrases: doesnt|dont have|need to be open now|late?, open or not|closed, even if its|theyre? closed
+  phrases: open or not|closed, even if its|theyre? closed
 # Almost every place that is open at 04:00 never closes.
 - filter: { openLate: true, openAt: '04:00' }
   phrases:
@@ -116,11 +114,13 @@
 # Distance
 - filter: { isNear: true }
   phrases:
-    near, nearby, near by, close, closeby, close by|to, local, locally, around, around here|me|us|town,
-    not|isnt|arent too|very|that|so? far, in town|area,
+    near, close, close to, local, locally, around, around town, not|isnt|arent too|very|that|so? far,
+    nearby, near by, closeby, close by, in town|area, short|reasonable drive|distance|ride,
     in|around|near the|this|my|our area|neighborhood|neighbourhood|vicinity|town|city,
-    near|around|by|from|of|to my|our|this? current? location|position, around the corner,
-    down the street|road|block, short|reasonable drive|distance|ride, this side|part of town
+    around the corner, down the street|road|block, this side|part of town
+- filter: { isNear: true, isAtDiner: true }
+  phrases: near|around me|us|here, close to me|us|here,
+    near|around|by|from|of|to my|our|this? current? location|position
 - filter: { isNear: true, radiusKm: 1 }
   phrases: walking distance, walkable, short|quick walk, can walk to
 - filter: { isNear: true, sortBy: distance }

@@ -10,7 +10,8 @@ and: and, plus
 or: or, nor, or maybe|perhaps|even|else|possibly, and or
 # Ends the scope of a negation.
 clauseStart: i, im, id, we, but, so, just, find, show, give, lets, maybe, how|what about,
-  i think|guess|suppose
+  i think|guess|suppose, where, wheres, get me|us, lets get|have|do|grab|try, id like|love|prefer,
+  take me|us to
 
 # Asks for a search.
 request:
@@ -18,7 +19,8 @@ request:
   crave, craving, recommend, suggest, suggestion, suggestions, recommendation, recommendations,
   ideas, gimme, get|give|grab|bring|fetch|surprise me|us, id|would like|love|prefer,
   feel|feeling like, in the mood for?, how|what about, lets get|have|do|grab|try, go for,
-  whats good, i|we could use, take me|us to, hankering, look|looking|search|searching for
+  whats good, i|we could use, take me|us to, hankering, look|looking|search|searching for,
+  wouldnt mind, id|would rather, i said, wish i|we had
 # Names eating in general. With it, a request is complete and not a follow-up.
 dining:
   restaurant, restaurants, eatery, eateries, food, foods, cuisine, cuisines, eat, eats, eating,
@@ -49,7 +51,7 @@ nameCue: at, from, does, is, wheres, hows, called, named, call, phone, dial, vis
 foodCue:
   serve, serves, serving, sell, sells, selling, eat, order, crave, craving, get, buy, grab, try,
   makes, who has, in the mood for, hungry|craving|hankering|known|famous|dying for,
-  feel|feeling like, specialize|specializes|specializing|interested in, hands on,
+  feel|feeling like, specialize|specializes|specializing|interested in,
   bowl|cup|slice|slices|plate|glass|bottle|piece|order|side|box|bucket|rack|scoop|pot|stack|pint of,
   bottles|glasses|cups|bowls|varieties|variety|selection|types|kinds of
 # A feature follows: "with a fireplace".
@@ -66,17 +68,17 @@ descriptionCue:
   place|places|spot|somewhere|someplace to, bring, use, pay,
   i|we|you|they can|could|will|would|should, that will|can
 
-# Part of a name before an unknown word: "Little Caesars".
+# Part of a name before an unknown word: "Little Luca".
 namePrefix:
   little, big, old, new, long, hot, cold, top, first, home, city, town, country, far, famous,
   friendly, fresh, sweet, grand, original, small, large, huge, high, family, fine, express, world,
-  best of, hard, last, hungry, super, mi, happy, crazy, young
+  hard, last, hungry, super, mi, happy, crazy, young
 # Part of a name after a food: "Waffle House".
 nameSuffix: house, kitchen, shack, express, company, co, in a|the box|basket|bowl|cup|bag|hole
 # Joins two parts of a name.
 nameLink: of, of the
-# Idioms that a request has only as a name.
-properNoun: n, in|up|over and|n out|down|under, stop|come|eat|pick|park n go|run|eat
+# Words that a request has only as part of a name.
+properNoun: n, in and out
 # Has a capital without being a restaurant's name.
 capitalized:
   american express, diners club, apple|google pay, visa, mastercard, amex, paypal, bitcoin, yelp, zagat,
@@ -106,9 +108,19 @@ negation:
   no, not, non, never, without, except, except for, excluding, exclude, besides, minus, nothing,
   neither, anything|anywhere|everything|something|anyplace but|except, other|rather than,
   instead of, apart|aside from, avoid, avoiding, skip, hate, hates, dislike, bans, sick|tired of,
-  had enough of?, dont, doesnt, isnt, arent, cant, cannot, wont, no more, any food|cuisine but
+  i|we|ive|weve? had enough of?, dont really?, dont need anything,
+  doesnt, isnt, arent, cant, cannot, wont, no more, any food|cuisine but,
+  wouldnt|didnt want|like, not a big|huge? fan of, dont think i|we|id
+# A filter is no longer needed, which is not a request for its opposite.
+withdrawal:
+  doesnt|dont have|need to be|have, does|do not have|need to be|have, dont need, dont care about,
+  no need for, forget about?, drop|remove|lose the, never mind the
+# A food follows that the diner has just eaten.
+pastMeal: i|we|ive|weve just|already? had|ate
+# May stand between a negation and an ingredient: "can't have gluten".
+eatingVerb: eat, eating, have, do, want, tolerate, contain, contains
 allergyPrefix: allergic|allergy|allergies|intolerant|sensitive to, free of
-allergySuffix: allergy|allergies friendly?, intolerance, intolerant, free
+allergySuffix: allergy|allergies friendly?, intolerance, intolerant, sensitive, sensitivity, free
 
 # The speaker takes back what came before.
 correction:
@@ -123,11 +135,13 @@ refinement:
   only, also, as well, too, ones, those, them, these, cheaper, closer, nearer, fancier, pricier,
   less expensive|pricey|fancy, more affordable|expensive|upscale, better|higher rated
 
-open: open, opens, opened, opening, open for business
+open: open, opens, opened, opening, open for business, open between
 # Asks for the hours, not for what is open.
 hoursQuestion: when, what time|times|hours|days|day, how late|early|long, hours
+# Any time in the rest of the day.
+laterToday: tonight, tonite, this evening|afternoon, later today|on, for later
 until: until, till, til, untill, util, to, through, up to|until, close|closes|closing at
-after: after, past, later than, beyond, close|closes|closing after
+after: after, open between, past, later than, beyond, close|closes|closing after
 before: before, by, earlier than
 am: am, a m, in the morning
 pm: pm, p m, p, in the afternoon|evening
@@ -138,5 +152,9 @@ upperBound:
   budget of|is, wont|dont|not|cant|without spend|spending|pay|cost more than,
   dont want to spend|pay more than
 lowerBound: over, above, more|better|higher than, at least, atleast, minimum, no|not less than
+# A number of diners follows, with or without "of" or "for".
+countCue: party, party of, group, table, tables, seating, seat, seats
+# Follows an amount that no record answers.
+countUnit: people, persons, guests, adults, hour, hours, hours drive, hour drive
 currency: dollar, dollars, buck, bucks, euro, euros, pounds, quid
 rating: star, stars, rated, rating, ratings, rating|ratings of, plus star|stars, or more star|stars

@@ -37,15 +37,17 @@ quality:
   at the|a bar, on|along my|the|our|this current? way|route home?, along this|the road|highway,
   en route, up ahead, open? all week|day|year long?, open? every day, open? everyday, open? daily,
   open? 7|seven days, open? 7|seven days a week,
-  open on? christmas|thanksgiving|easter|holidays|weekdays day|eve?, on my|the|our way to,
+  open on? christmas|thanksgiving|easter|holidays|weekdays day|eve?, open? on? new years day|eve?,
+  open? on|in january|february|march|april|may|june|july|august|september|october|november|december,
+  open? next week|month, on my|the|our way to work?, busy, lots of reviews, most|many reviews,
   near|by|around|from|to|of my|our house|home|work|office|apartment|job|place,
   near|by|from home|work, close|closest|next to my|our? house|home|work|office, massive, humongous,
   enormous, gigantic, jumbo, smallest, smaller, sufficient, extensive, broad, wide, diverse, dressy,
   snazzy, homey, artsy, divey, smoky, smokey, saucy, fruity, meaty, messy, fluffy, chewy, buttery,
   zesty, tangy, fatty, sugary, secret, national, executive, corporate, outdoorsy, overlooking,
-  allday, non fat, seeing eye dog|dogs, service dog|dogs|animal|animals,
+  allday, non fat, guide|service dog|dogs|animal|animals,
   on rye|wheat|white|ice|site|property|premises|sale|weekdays|holidays, by hand,
-  just|recently|newly opened, read a book, or halal|kosher, something hot|cold|big|different
+  just|recently|newly opened, something hot|cold|big|different
 
 # Nouns, which take the adjectives before them: "great service".
 qualityNoun:

@@ -6,7 +6,7 @@ number:
   0.25: a? quarter, a? quarter of a
   0.3: point three
   0.4: point four
-  0.5: a? half, half a, half of a, and a half, point five
+  0.5: a? half, half a|an, half of a, and a half, point five
   0.6: point six
   0.7: point seven
   0.8: point eight
@@ -62,9 +62,9 @@ dayPart:
   7: early, early morning, early in the morning
   9: in the morning, morning, mornings
   12.5: lunch, lunches, lunchtime, luncheon
-  15: in the afternoon, afternoon, afternoons, late lunch|afternoon
+  15: in the afternoon, afternoon, afternoons, this afternoon, late lunch|afternoon
   17: early dinner|supper|evening
-  19: dinner, dinners, dinnertime, supper, in the evening, evening, evenings
+  19: dinner, dinners, dinnertime, supper, in the evening, evening, evenings, this evening
   21: night, nights, tonight, tonite, nite
 
 # The index in dayNames.

@@ -20,9 +20,6 @@ dim sum: dim some|sun
 drinks: a drink
 falafel: fall awful, full awful
 fried chicken: friend chicken
-gluten free and dairy free:
-  gluten and|or dairy free, dairy and|or gluten free, no|without gluten and|or dairy,
-  no|without dairy and|or gluten
 gluten: glutton, glutin, gluton
 gnocchi: nyoki, gnocci
 gyro place: euro|hero place

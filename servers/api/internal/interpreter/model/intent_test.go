@@ -99,7 +99,7 @@ func TestUnverifiableOutputChangesNothing(t *testing.T) {
 		"cuisine for an unknown food":   {"zorblat", `{"cuisine": "seafood"}`},
 		"cuisine for a name":            {"find Zorblat", `{"cuisine": "greek"}`},
 		"food inside a name":            {"Burger Zorblat", `{"cuisine": "burger"}`},
-		"negated food":                  {"anything but pizza", `{"cuisine": "pizza"}`},
+		"negated food":                  {"anything except pizza", `{"cuisine": "pizza"}`},
 		"synonym of a negated food":     {"something brothy, no bubble tea", `{"cuisine": "boba"}`},
 		"negated name":                  {"burgers but not Zorblat", `{"keywords": ["Zorblat"]}`},
 		"corrected food":                {"sushi, no wait, tacos", `{"cuisine": "sushi"}`},

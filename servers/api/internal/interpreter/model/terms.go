@@ -29,15 +29,6 @@ func joinStems(text string) string {
 	return strings.Join(taxonomy.TokenizeText(text), " ")
 }
 
-// findCategory returns nil unless the whole of term names a category.
-func findCategory(term string) *taxonomy.Category {
-	stems := taxonomy.TokenizeText(term)
-	if category, wordCount := taxonomy.MatchCategory(stems); wordCount == len(stems) {
-		return category
-	}
-	return nil
-}
-
 // listUnknownTerms returns the fields in which the parser puts the words that it cannot interpret.
 func listUnknownTerms(intent api.Intent) []string {
 	return slices.Concat(intent.Keywords, intent.UnsupportedTerms)

@@ -96,7 +96,7 @@ func (v verifier) isRequestedSubject(output intentOutput) bool {
 func (v verifier) isRetainedTerm(term string) bool {
 	retainedTerms := prependOptional(v.parsedIntent.Cuisine, listUnknownTerms(v.parsedIntent))
 	return slices.ContainsFunc(retainedTerms, func(retained string) bool { return isSamePhrase(retained, term) }) ||
-		(containsPhrase(v.parsedIntent.Keywords, term) && findCategory(term) == nil)
+		(containsPhrase(v.parsedIntent.Keywords, term) && taxonomy.FindCategory(term) == nil)
 }
 
 // isDescribedCuisine reports whether output has a known food for words that nothing else accounts
@@ -112,8 +112,10 @@ func (v verifier) isDescribedCuisine(output intentOutput, filterQuotes []string)
 }
 
 func (v verifier) isUnmentionedCategory(term string) bool {
-	category := findCategory(term)
-	isExcluded := slices.ContainsFunc(v.parsedIntent.ExcludedTerms, func(excluded string) bool { return findCategory(excluded) == category })
+	category := taxonomy.FindCategory(term)
+	isExcluded := slices.ContainsFunc(v.parsedIntent.ExcludedTerms, func(excluded string) bool {
+		return taxonomy.FindCategory(excluded) == category
+	})
 	return category != nil && !isExcluded && !v.isSpoken(term)
 }
 
