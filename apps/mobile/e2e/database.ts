@@ -17,6 +17,11 @@ export const TEST_DATABASE_URL = buildDatabaseUrl(DATABASE_NAME);
 export default async function dropTestDatabase() {
   const client = new Client(buildDatabaseUrl('postgres'));
   await client.connect();
-  await client.query(`DROP DATABASE IF EXISTS ${DATABASE_NAME} WITH (FORCE)`);
+  // WITH (FORCE) fails for a role that may not terminate autovacuum. A plain DROP stops it.
+  await client.query(
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [DATABASE_NAME],
+  );
+  await client.query(`DROP DATABASE IF EXISTS ${DATABASE_NAME}`);
   await client.end();
 }
