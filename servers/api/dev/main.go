@@ -16,17 +16,17 @@ import (
 )
 
 func main() {
-	if err := runServer(server.NewSignalContext(), slog.Default(), os.Stdout); err != nil {
+	settings, err := config.LoadServer()
+	if err == nil {
+		err = runServer(server.NewSignalContext(), settings, slog.Default(), os.Stdout)
+	}
+	if err != nil {
 		fmt.Fprintln(os.Stderr, "Error:", err)
 		os.Exit(1)
 	}
 }
 
-func runServer(ctx context.Context, logger *slog.Logger, output io.Writer) error {
-	settings, err := config.LoadServer()
-	if err != nil {
-		return err
-	}
+func runServer(ctx context.Context, settings config.Server, logger *slog.Logger, output io.Writer) error {
 	if len(settings.AllowedOrigins) == 0 {
 		// The preview's origin varies: localhost, a LAN address, or another port in end-to-end tests.
 		settings.AllowedOrigins = []string{"*"}

@@ -2,7 +2,6 @@ package main
 
 import (
 	"encoding/json"
-	"net"
 	"net/http"
 	"regexp"
 	"strings"
@@ -13,6 +12,7 @@ import (
 
 	"saybite/internal/adminclient"
 	"saybite/internal/api"
+	"saybite/internal/config"
 	"saybite/internal/importer"
 	"saybite/internal/testdb"
 	"saybite/internal/testlog"
@@ -21,31 +21,17 @@ import (
 // startServer runs the entry point on a database that does not exist yet, and returns its output.
 func startServer(t *testing.T) (baseURL string, output *testlog.Recorder) {
 	t.Helper()
-	databaseURL, port := testdb.GenerateURL(t), findFreePort(t)
+	databaseURL := testdb.GenerateURL(t)
 	testdb.DropAtCleanup(t, databaseURL)
-	for name, value := range map[string]string{
-		"DATABASE_URL": databaseURL, "HOST": "127.0.0.1", "PORT": port,
-		"CORS_ALLOWED_ORIGINS": "", "MODEL_BASE_URL": "", "MODEL_NAME": "", "MODEL_API_KEY": "",
-	} {
-		t.Setenv(name, value)
-	}
+	t.Setenv("DATABASE_URL", databaseURL)
 
 	logger, log := testlog.NewLogger()
 	runErrors := make(chan error, 1)
-	go func() { runErrors <- runServer(t.Context(), logger, log) }()
+	// Port 0 lets the operating system choose a free port.
+	go func() { runErrors <- runServer(t.Context(), config.Server{Host: "127.0.0.1", Port: 0}, logger, log) }()
 	t.Cleanup(func() { assert.NoError(t, <-runErrors) })
 	log.WaitForText(t, "listening")
-	return "http://127.0.0.1:" + port, log
-}
-
-func findFreePort(t *testing.T) string {
-	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	defer listener.Close()
-	_, port, err := net.SplitHostPort(listener.Addr().String())
-	require.NoError(t, err)
-	return port
+	return "http://" + regexp.MustCompile(`listening address=(\S+)`).FindStringSubmatch(log.String())[1], log
 }
 
 func TestFirstStart(t *testing.T) {

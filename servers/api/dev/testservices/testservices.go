@@ -26,11 +26,7 @@ import (
 	"saybite/internal/testlog"
 )
 
-const (
-	waitTimeout  = 30 * time.Second
-	pollInterval = 20 * time.Millisecond
-	inboxSize    = 100
-)
+const inboxSize = 100
 
 // workerTiming has a heartbeat timeout that a slow machine cannot reach by accident.
 var workerTiming = jobs.Timing{
@@ -163,21 +159,4 @@ func (s *Services) CountUploads() int {
 		uploadCount += strings.Count(listing.Body.String(), "<Key>")
 	}
 	return uploadCount
-}
-
-// WaitUntil fails the test unless condition becomes true.
-func WaitUntil(t testing.TB, condition func() bool) {
-	t.Helper()
-	require.Eventually(t, condition, waitTimeout, pollInterval)
-}
-
-// ReceiveValue returns the next value of channel, or fails the test after a timeout.
-func ReceiveValue[Value any](t testing.TB, channel <-chan Value) (value Value) {
-	t.Helper()
-	select {
-	case value = <-channel:
-	case <-time.After(waitTimeout):
-		t.Fatalf("received no %T within %s", value, waitTimeout)
-	}
-	return value
 }

@@ -7,38 +7,28 @@ import (
 	"github.com/jackc/pgx/v5"
 )
 
-// maintenanceDatabase exists on every PostgreSQL server, for statements about other databases.
-const maintenanceDatabase = "postgres"
+// MaintenanceDatabase exists on every PostgreSQL server, for statements about other databases.
+const MaintenanceDatabase = "postgres"
 
 // Create creates the database that databaseURL names, in UTF-8 whatever the server's default is.
 func Create(ctx context.Context, databaseURL string) error {
-	return executeMaintenance(ctx, databaseURL, "CREATE DATABASE %s ENCODING 'UTF8' TEMPLATE template0")
-}
-
-// Drop deletes the database that databaseURL names, and terminates its connections.
-func Drop(ctx context.Context, databaseURL string) error {
-	return executeMaintenance(ctx, databaseURL, "DROP DATABASE %s WITH (FORCE)")
-}
-
-// executeMaintenance executes statementFormat, whose %s is the database that databaseURL names.
-func executeMaintenance(ctx context.Context, databaseURL, statementFormat string) error {
 	target, err := parseURL(databaseURL)
 	if err != nil {
 		return err
 	}
 	maintenanceConfig := target.Copy()
-	maintenanceConfig.Database = maintenanceDatabase
+	maintenanceConfig.Database = MaintenanceDatabase
 	connection, err := pgx.ConnectConfig(ctx, maintenanceConfig)
 	if err != nil {
 		return explainConnectionError(maintenanceConfig, err)
 	}
 	defer connection.Close(ctx)
 
-	_, err = connection.Exec(ctx, fmt.Sprintf(statementFormat, pgx.Identifier{target.Database}.Sanitize()))
-	return explainMaintenanceError(target, err)
+	_, err = connection.Exec(ctx, "CREATE DATABASE "+pgx.Identifier{target.Database}.Sanitize()+" ENCODING 'UTF8' TEMPLATE template0")
+	return explainCreateError(target, err)
 }
 
-func explainMaintenanceError(target *pgx.ConnConfig, err error) error {
+func explainCreateError(target *pgx.ConnConfig, err error) error {
 	if GetSQLState(err) != stateInsufficientPrivilege {
 		return err
 	}

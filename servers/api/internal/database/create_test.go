@@ -13,7 +13,7 @@ func TestMissingCreatePrivilegeIsExplained(t *testing.T) {
 	target, err := parseURL("postgres://reader@localhost/saybite")
 	require.NoError(t, err)
 
-	err = explainMaintenanceError(target, &pgconn.PgError{Code: "42501"})
+	err = explainCreateError(target, &pgconn.PgError{Code: "42501"})
 
 	assert.ErrorContains(t, err, "run `ALTER ROLE \"reader\" CREATEDB`")
 }

@@ -3,7 +3,6 @@ package testdb
 import (
 	"io"
 	"net"
-	"net/url"
 	"sync"
 	"testing"
 
@@ -54,19 +53,6 @@ func StartProxy(t testing.TB, databaseURL string) *Proxy {
 		proxy.SetMode(Refusing)
 	})
 	return proxy
-}
-
-// SetParameters returns databaseURL with connection parameters, which override its other parts.
-func SetParameters(t testing.TB, databaseURL string, parameters map[string]string) string {
-	t.Helper()
-	parsedURL, err := url.Parse(databaseURL)
-	require.NoError(t, err)
-	query := parsedURL.Query()
-	for name, value := range parameters {
-		query.Set(name, value)
-	}
-	parsedURL.RawQuery = query.Encode()
-	return parsedURL.String()
 }
 
 // SetMode closes every open connection and applies mode to new ones.

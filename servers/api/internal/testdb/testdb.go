@@ -3,7 +3,6 @@
 package testdb
 
 import (
-	"context"
 	"crypto/rand"
 	"net/url"
 	"strings"
@@ -64,9 +63,15 @@ func GenerateURL(t testing.TB) string {
 	return databaseURL.String()
 }
 
-// DropAtCleanup drops the database of a URL from GenerateURL when the test ends.
-func DropAtCleanup(t testing.TB, databaseURL string) {
+// SetParameters returns databaseURL with connection parameters, which override its other parts.
+func SetParameters(t testing.TB, databaseURL string, parameters map[string]string) string {
 	t.Helper()
-	// t.Context is already canceled when cleanup functions run.
-	t.Cleanup(func() { require.NoError(t, database.Drop(context.Background(), databaseURL)) })
+	parsedURL, err := url.Parse(databaseURL)
+	require.NoError(t, err)
+	query := parsedURL.Query()
+	for name, value := range parameters {
+		query.Set(name, value)
+	}
+	parsedURL.RawQuery = query.Encode()
+	return parsedURL.String()
 }
