@@ -43,13 +43,18 @@ func readCloseCode(t *testing.T, socket *websocket.Conn) int {
 	return closeError.Code
 }
 
-func TestEventsAreASnapshotAndThenChanges(t *testing.T) {
+func TestEventsStartWithASnapshot(t *testing.T) {
+	_, snapshot := startAdminServer(t).watchFirstJob(t)
+
+	assert.Equal(t, adminapi.JobStatusQueued, snapshot.Status)
+}
+
+func TestEventsFollowTheChangesOfAJob(t *testing.T) {
 	server := startAdminServer(t)
-	socket, snapshot := server.watchFirstJob(t)
+	socket, _ := server.watchFirstJob(t)
 
 	require.NoError(t, server.db.Exec("UPDATE jobs SET status = 'running', percent = 40, sequence = sequence + 1").Error)
 
-	assert.Equal(t, adminapi.JobStatusQueued, snapshot.Status)
 	assert.Equal(t, 40, readJob(t, socket).Percent)
 }
 

@@ -25,6 +25,14 @@ var (
 	}
 )
 
+// closeIdleConnections makes the next query connect, instead of failing on a pooled connection.
+func (s testServer) closeIdleConnections(t *testing.T) {
+	t.Helper()
+	pool, err := s.db.DB()
+	require.NoError(t, err)
+	pool.SetMaxIdleConns(0)
+}
+
 func TestUnreachableDatabaseIsUnavailable(t *testing.T) {
 	server := newTestServer(t, config.Server{})
 
@@ -35,12 +43,19 @@ func TestUnreachableDatabaseIsUnavailable(t *testing.T) {
 	}
 }
 
+func TestConnectionFailureIsLoggedWithItsType(t *testing.T) {
+	server := newTestServer(t, config.Server{})
+	server.closeIdleConnections(t)
+	server.proxy.SetMode(testdb.Refusing)
+
+	server.sendGet(searchURL)
+
+	assert.Contains(t, server.log.String(), "*pgconn.ConnectError")
+}
+
 func TestUnresponsiveDatabaseIsUnavailable(t *testing.T) {
 	server := newTestServer(t, config.Server{})
-	pool, err := server.db.DB()
-	require.NoError(t, err)
-	// A pooled connection would fail immediately, because the proxy closes it.
-	pool.SetMaxIdleConns(0)
+	server.closeIdleConnections(t)
 
 	server.proxy.SetMode(testdb.Unresponsive)
 
@@ -77,7 +92,7 @@ func TestQueryError(t *testing.T) {
 		assert.Equal(t, internalErrorProblem, decodeProblem(t, response, http.StatusInternalServerError))
 	})
 	t.Run("is logged with its route and SQLSTATE", func(t *testing.T) {
-		assert.Regexp(t, `level=ERROR msg=request method=GET route=/places status=500 duration=\S+ sqlstate=42P01\n`, server.log.String())
+		assert.Regexp(t, `level=ERROR msg=request method=GET route=/places status=500 duration_ms=\S+ sqlstate=42P01\n`, server.log.String())
 	})
 }
 

@@ -26,18 +26,22 @@ const (
 	markedClientIP    = "203.0.113.77"
 	markedForwardedIP = "198.51.100.88"
 
-	markedPosition = "lat=" + markedLat + "&lng=-" + markedLng
+	markedPosition    = "lat=" + markedLat + "&lng=-" + markedLng
+	markedSearchURL   = "/places?radiusKm=5&" + markedPosition + "&text=" + markedWord
+	markedGeocodeURL  = "/geocode?q=" + markedWord + "&" + markedPosition
+	markedCoverageURL = "/coverage?" + markedPosition
 )
 
-func TestRequestLogHasOnlyMethodRouteStatusAndDuration(t *testing.T) {
-	server := newTestServer(t, config.Server{})
+var markers = []string{markedWord, markedLat, markedLng, markedClientIP, markedForwardedIP}
 
-	server.sendGet(searchURL)
-
-	assert.Regexp(t, `^time=\S+ level=INFO msg=request method=GET route=/places status=200 duration=\S+\n$`, server.log.String())
+// privacyServer has restaurants, a rate limiter, a trusted proxy and a model that always fails.
+type privacyServer struct {
+	testServer
+	libraryLog *testlog.Recorder
 }
 
-func TestDinerDataReachesNoLogOrTable(t *testing.T) {
+func newPrivacyServer(t *testing.T) privacyServer {
+	t.Helper()
 	libraryLog := recordLibraryLogs(t)
 	server := newTestServer(t, config.Server{
 		RateLimitPerMinute: 1000,
@@ -45,41 +49,109 @@ func TestDinerDataReachesNoLogOrTable(t *testing.T) {
 		Model:              config.Model{BaseURL: startEchoingModelServer(t) + "/v1", Name: "echo"},
 	})
 	server.importRestaurants(t)
-	markedSearchURL := "/places?radiusKm=5&" + markedPosition + "&text=" + markedWord
-	sendMarked := func(request *http.Request, expectedStatus int) {
-		t.Helper()
-		request.RemoteAddr = markedClientIP + ":50000"
-		require.Equal(t, expectedStatus, server.sendRequest(withHeader(request, "X-Forwarded-For", markedForwardedIP)).Code)
+	return privacyServer{testServer: server, libraryLog: libraryLog}
+}
+
+func (s privacyServer) sendMarkedRequest(t *testing.T, request *http.Request, expectedStatus int) {
+	t.Helper()
+	request.RemoteAddr = markedClientIP + ":50000"
+	require.Equal(t, expectedStatus, s.sendRequest(withHeader(request, "X-Forwarded-For", markedForwardedIP)).Code)
+}
+
+func (s privacyServer) assertNoMarkerInLogsOrTables(t *testing.T) {
+	t.Helper()
+	retainedText := s.log.String() + s.libraryLog.String() + dumpTables(t, testdb.OpenDatabase(t, s.proxy.URL))
+	require.Contains(t, retainedText, "Kettle Ramen")
+	for _, marker := range markers {
+		assert.NotContains(t, retainedText, marker)
+	}
+}
+
+func TestRequestLogHasOnlyMethodRouteStatusAndDuration(t *testing.T) {
+	server := newTestServer(t, config.Server{})
+
+	server.sendGet(searchURL)
+
+	assert.Regexp(t, `^time=\S+ level=INFO msg=request method=GET route=/places status=200 duration_ms=\S+\n$`, server.log.String())
+}
+
+func TestSuccessRetainsNoDinerData(t *testing.T) {
+	server := newPrivacyServer(t)
+
+	for _, target := range []string{markedSearchURL, markedGeocodeURL, markedCoverageURL} {
+		server.sendMarkedRequest(t, newGetRequest(target), http.StatusOK)
 	}
 
-	// Success.
-	sendMarked(newGetRequest(markedSearchURL), http.StatusOK)
-	sendMarked(newGetRequest("/geocode?q="+markedWord+"&"+markedPosition), http.StatusOK)
-	sendMarked(newGetRequest("/coverage?"+markedPosition), http.StatusOK)
-	// Validation failure.
-	sendMarked(newGetRequest(markedSearchURL+"&minRating="+markedWord), http.StatusBadRequest)
-	sendMarked(newInterpretRequest(`{"transcript": ["`+markedWord+`"]}`), http.StatusBadRequest)
-	sendMarked(newGetRequest("/"+markedWord), http.StatusNotFound)
-	// Model failure.
-	sendMarked(newInterpretRequest(`{"transcript": "`+markedWord+` ramen"}`), http.StatusOK)
+	server.assertNoMarkerInLogsOrTables(t)
+}
+
+func TestValidationFailureRetainsNoDinerData(t *testing.T) {
+	server := newPrivacyServer(t)
+
+	server.sendMarkedRequest(t, newGetRequest(markedSearchURL+"&minRating="+markedWord), http.StatusBadRequest)
+	server.sendMarkedRequest(t, newInterpretRequest(`{"transcript": ["`+markedWord+`"]}`), http.StatusBadRequest)
+	server.sendMarkedRequest(t, newGetRequest("/"+markedWord), http.StatusNotFound)
+
+	server.assertNoMarkerInLogsOrTables(t)
+}
+
+func TestModelFailureRetainsNoDinerData(t *testing.T) {
+	server := newPrivacyServer(t)
+
+	server.sendMarkedRequest(t, newInterpretRequest(`{"transcript": "`+markedWord+` ramen"}`), http.StatusOK)
+
 	require.Contains(t, server.log.String(), "model request failed")
-	// Database failure: an outage, then a query error whose text quotes the request.
+	server.assertNoMarkerInLogsOrTables(t)
+}
+
+func TestDatabaseOutageRetainsNoDinerData(t *testing.T) {
+	server := newPrivacyServer(t)
+
 	server.proxy.SetMode(testdb.Refusing)
-	sendMarked(newGetRequest(markedSearchURL), http.StatusServiceUnavailable)
+	server.sendMarkedRequest(t, newGetRequest(markedSearchURL), http.StatusServiceUnavailable)
 	server.proxy.SetMode(testdb.Forwarding)
+
+	server.assertNoMarkerInLogsOrTables(t)
+}
+
+func TestQueryErrorThatQuotesTheRequestRetainsNoDinerData(t *testing.T) {
+	server := newPrivacyServer(t)
 	server.interceptQueries(t, func(query *gorm.DB) {
 		query.Error = server.db.Exec("SELECT CAST(CAST(? AS text) AS integer)", markedSearchURL).Error
 		require.ErrorContains(t, query.Error, markedWord)
 	})
-	sendMarked(newGetRequest(markedSearchURL), http.StatusInternalServerError)
-	// Panic.
-	server.interceptQueries(t, func(*gorm.DB) { panic(markedSearchURL) })
-	sendMarked(newGetRequest(markedSearchURL), http.StatusInternalServerError)
 
-	retainedText := server.log.String() + libraryLog.String() + dumpTables(t, testdb.OpenDatabase(t, server.proxy.URL))
-	require.Contains(t, retainedText, "Kettle Ramen")
-	for _, marker := range []string{markedWord, markedLat, markedLng, markedClientIP, markedForwardedIP} {
-		assert.NotContains(t, retainedText, marker)
+	server.sendMarkedRequest(t, newGetRequest(markedSearchURL), http.StatusInternalServerError)
+
+	server.assertNoMarkerInLogsOrTables(t)
+}
+
+func TestPanicRetainsNoDinerData(t *testing.T) {
+	server := newPrivacyServer(t)
+	server.interceptQueries(t, func(*gorm.DB) { panic(markedSearchURL) })
+
+	server.sendMarkedRequest(t, newGetRequest(markedSearchURL), http.StatusInternalServerError)
+
+	server.assertNoMarkerInLogsOrTables(t)
+}
+
+// By default, PostgreSQL logs the text of a failed or canceled statement, but not its parameters.
+func TestStatementTextHoldsNoDinerData(t *testing.T) {
+	server := newTestServer(t, config.Server{})
+	server.importRestaurants(t)
+	var statements strings.Builder
+	recordStatement := func(query *gorm.DB) { statements.WriteString(query.Statement.SQL.String()) }
+	require.NoError(t, server.db.Callback().Row().After("gorm:row").Register("record", recordStatement))
+	require.NoError(t, server.db.Callback().Query().After("gorm:query").Register("record", recordStatement))
+	filteredSearchURL := searchURL + "&text=ramen&excludedTerms=pizza&dietary=kosher&amenities=wheelchair"
+
+	for _, target := range []string{markedSearchURL, filteredSearchURL, markedGeocodeURL, markedCoverageURL} {
+		require.Equal(t, http.StatusOK, server.sendGet(target).Code)
+	}
+
+	require.Contains(t, statements.String(), "FROM places")
+	for _, value := range append([]string{"ramen", "pizza", "kosher", "wheelchair"}, markers...) {
+		assert.NotContains(t, statements.String(), value)
 	}
 }
 
