@@ -226,6 +226,12 @@ paths:
           required: true
           description: The dataset to create or replace.
           schema: { type: string, minLength: 1, maxLength: 200, example: portland }
+        - name: isDefaultName
+          in: query
+          description: >-
+            True when `dataset` is only the file's name, which another region's file can share.
+            The job then fails instead of removing more than half of that dataset.
+          schema: { type: boolean, x-go-type-skip-optional-pointer: true }
         - name: attribution
           in: query
           allowEmptyValue: true

@@ -12,6 +12,7 @@ CREATE TABLE jobs (
     -- Not a foreign key, because the history outlives an account.
     operator_email      text NOT NULL,
     dataset             text NOT NULL,
+    is_default_name     boolean NOT NULL,
     attribution         text NOT NULL,
     column_mapping      jsonb,
     upload_id           text NOT NULL,

@@ -1,24 +1,23 @@
 package main
 
 import (
-	"context"
-
+	"github.com/spf13/cobra"
 	"gorm.io/gorm"
 
 	"saybite/internal/config"
 	"saybite/internal/database"
 )
 
-// openDatabase connects to DATABASE_URL and refuses a schema that is older or newer than this
-// binary. The caller releases the result with database.Close.
-func openDatabase(ctx context.Context) (*gorm.DB, error) {
-	db, err := database.Open(ctx, config.GetDatabaseURL())
+// runWithDatabase connects to DATABASE_URL for the duration of operation. It refuses a schema that
+// is older or newer than this binary.
+func runWithDatabase(command *cobra.Command, operation func(db *gorm.DB) error) error {
+	db, err := database.Open(command.Context(), config.GetDatabaseURL())
 	if err != nil {
-		return nil, err
+		return err
 	}
-	if err := database.VerifySchema(ctx, db); err != nil {
-		database.Close(db)
-		return nil, err
+	defer database.Close(db)
+	if err := database.VerifySchema(command.Context(), db); err != nil {
+		return err
 	}
-	return db, nil
+	return operation(db)
 }

@@ -4,9 +4,9 @@ import (
 	"fmt"
 	"io"
 	"strings"
-	"text/tabwriter"
 
 	"github.com/spf13/cobra"
+	"gorm.io/gorm"
 
 	"saybite/internal/importer"
 )
@@ -19,8 +19,8 @@ func newDatasetsCommand() *cobra.Command {
 }
 
 func runListDatasets(command *cobra.Command, _ []string) error {
-	return runWithImporter(command, func(datasetImporter *importer.Importer) error {
-		datasets, err := datasetImporter.ListDatasets(command.Context())
+	return runWithDatabase(command, func(db *gorm.DB) error {
+		datasets, err := importer.New(db).ListDatasets(command.Context())
 		if err != nil {
 			return err
 		}
@@ -33,19 +33,19 @@ func printDatasets(output io.Writer, datasets []importer.Dataset) error {
 		fmt.Fprintln(output, "There are no datasets. Add one with `saybite import FILE`.")
 		return nil
 	}
-	table := tabwriter.NewWriter(output, 0, 0, 2, ' ', 0)
+	table := newTableWriter(output)
 	fmt.Fprintln(table, "NAME\tRECORDS\tIMPORTED (UTC)\tATTRIBUTION")
 	for _, dataset := range datasets {
-		importTime := dataset.ImportedAt.UTC().Format("2006-01-02 15:04")
 		attribution := strings.Join(dataset.Attributions, importer.AttributionSeparator)
-		fmt.Fprintf(table, "%s\t%d\t%s\t%s\n", dataset.Name, dataset.RecordCount, importTime, attribution)
+		fmt.Fprintf(table, "%s\t%d\t%s\t%s\n", dataset.Name, dataset.RecordCount, formatUTCTime(dataset.ImportedAt), attribution)
 	}
 	return table.Flush()
 }
 
 func runRemoveDataset(command *cobra.Command, args []string) error {
-	return runWithImporter(command, func(datasetImporter *importer.Importer) error {
-		if err := datasetImporter.RemoveDataset(command.Context(), args[0]); err != nil {
+	limitImportMemory()
+	return runWithDatabase(command, func(db *gorm.DB) error {
+		if err := importer.New(db).RemoveDataset(command.Context(), args[0]); err != nil {
 			return err
 		}
 		fmt.Fprintf(command.OutOrStdout(), "Removed dataset %q.\n", args[0])

@@ -43,8 +43,8 @@ func mustExecuteCommand(t *testing.T, args ...string) string {
 	return output
 }
 
-// writeGuide returns the path of a new file named guide.csv.
-func writeGuide(t *testing.T, content string) string {
+// writeGuideFile returns the path of a new file named guide.csv.
+func writeGuideFile(t *testing.T, content string) string {
 	t.Helper()
 	path := filepath.Join(t.TempDir(), "guide.csv")
 	require.NoError(t, os.WriteFile(path, []byte(content), 0o600))

@@ -4,8 +4,8 @@ import (
 	"fmt"
 
 	"github.com/spf13/cobra"
+	"gorm.io/gorm"
 
-	"saybite/internal/database"
 	"saybite/internal/importer"
 )
 
@@ -39,10 +39,11 @@ func newImportCommand() *cobra.Command {
 }
 
 func runImport(command *cobra.Command, path string, options importer.Options) error {
-	return runWithImporter(command, func(datasetImporter *importer.Importer) error {
+	limitImportMemory()
+	return runWithDatabase(command, func(db *gorm.DB) error {
 		bar := newProgressBar(command.ErrOrStderr())
 		options.OnProgress = bar.showProgress
-		summary, err := datasetImporter.ImportFile(command.Context(), path, options)
+		summary, err := importer.New(db).ImportFile(command.Context(), path, options)
 		bar.close()
 		if err != nil {
 			return fmt.Errorf("import %s: %w", path, err)
@@ -50,13 +51,4 @@ func runImport(command *cobra.Command, path string, options importer.Options) er
 		fmt.Fprint(command.OutOrStdout(), summary)
 		return nil
 	})
-}
-
-func runWithImporter(command *cobra.Command, operation func(*importer.Importer) error) error {
-	db, err := openDatabase(command.Context())
-	if err != nil {
-		return err
-	}
-	defer database.Close(db)
-	return operation(importer.New(db))
 }

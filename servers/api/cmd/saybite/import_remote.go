@@ -1,7 +1,6 @@
 package main
 
 import (
-	"cmp"
 	"fmt"
 	"io"
 	"os"
@@ -31,7 +30,9 @@ func runRemoteImport(command *cobra.Command, remote remoteFlags, path string, op
 		return err
 	}
 
-	options.Dataset = cmp.Or(options.Dataset, importer.GetDefaultDatasetName(path))
+	if options.Dataset == "" {
+		options.Dataset, options.IsDefaultName = importer.GetDefaultDatasetName(path), true
+	}
 	bar := newProgressBar(command.ErrOrStderr())
 	job, err := client.CreateJob(command.Context(), options, &uploadReader{source: file, size: info.Size(), bar: bar}, info.Size())
 	bar.close()

@@ -13,7 +13,7 @@ func importGuide(t *testing.T, flags ...string) string {
 	t.Helper()
 	t.Setenv("DATABASE_URL", testdb.CreateEmptyDatabase(t))
 	mustExecuteCommand(t, "migrate")
-	path := writeGuide(t, "Venue,lat,lng\nLuca,40.7,-74\n")
+	path := writeGuideFile(t, "Venue,lat,lng\nLuca,40.7,-74\n")
 	return mustExecuteCommand(t, append([]string{"import", path, "--column", "name=Venue"}, flags...)...)
 }
 

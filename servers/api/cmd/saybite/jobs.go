@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"io"
 	"strconv"
-	"text/tabwriter"
 
 	"github.com/spf13/cobra"
 
@@ -62,12 +61,11 @@ func printJobs(output io.Writer, jobs []adminapi.Job) error {
 		fmt.Fprintln(output, "There are no jobs. Start one with `saybite import FILE --server URL --email ADDRESS`.")
 		return nil
 	}
-	table := tabwriter.NewWriter(output, 0, 0, 2, ' ', 0)
+	table := newTableWriter(output)
 	fmt.Fprintln(table, "ID\tDATASET\tSTATUS\tPROGRESS\tATTEMPTS\tCREATED (UTC)\tOPERATOR")
 	for _, job := range jobs {
-		creationTime := job.CreatedAt.UTC().Format("2006-01-02 15:04")
 		fmt.Fprintf(table, "%d\t%s\t%s\t%d%%\t%d\t%s\t%s\n",
-			job.ID, job.Dataset, job.Status, job.Percent, job.AttemptCount, creationTime, job.OperatorEmail)
+			job.ID, job.Dataset, job.Status, job.Percent, job.AttemptCount, formatUTCTime(job.CreatedAt), job.OperatorEmail)
 	}
 	return table.Flush()
 }
@@ -121,7 +119,8 @@ func waitForJobEnd(command *cobra.Command, client *adminclient.Client, jobID int
 		OnConnect:    showLatest,
 		OnDisconnect: func() { bar.showProgress(importer.Progress{Phase: phaseReconnecting, Percent: latest.Percent}) },
 	})
-	if err != nil && (latest.ID == jobID || command.Context().Err() != nil) {
+	hasReceivedState, isInterrupted := latest.Status != "", command.Context().Err() != nil
+	if err != nil && (hasReceivedState || isInterrupted) {
 		err = fmt.Errorf("%w\nJob %d continues on the server. Use `saybite jobs watch %[2]d` or `saybite jobs cancel %[2]d`", err, jobID)
 	}
 	return latest, err

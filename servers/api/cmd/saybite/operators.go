@@ -4,8 +4,8 @@ import (
 	"fmt"
 
 	"github.com/spf13/cobra"
+	"gorm.io/gorm"
 
-	"saybite/internal/database"
 	"saybite/internal/operators"
 )
 
@@ -22,12 +22,9 @@ func newOperatorsCommand() *cobra.Command {
 
 func newOperatorSubcommand(usage, description string, validateArgs cobra.PositionalArgs, action operatorAction) *cobra.Command {
 	return &cobra.Command{Use: usage, Short: description, Args: validateArgs, RunE: func(command *cobra.Command, args []string) error {
-		db, err := openDatabase(command.Context())
-		if err != nil {
-			return err
-		}
-		defer database.Close(db)
-		return action(command, operators.NewRepository(db), args)
+		return runWithDatabase(command, func(db *gorm.DB) error {
+			return action(command, operators.NewRepository(db), args)
+		})
 	}}
 }
 

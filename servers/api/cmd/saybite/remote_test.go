@@ -57,7 +57,7 @@ func (d deployment) addRemoteFlags(args ...string) []string {
 func (d deployment) interruptImport(t *testing.T) error {
 	t.Helper()
 	ctx, cancel := context.WithCancel(t.Context())
-	output, result := startCommand(ctx, d.addRemoteFlags("import", writeGuide(t, guideCSV))...)
+	output, result := startCommand(ctx, d.addRemoteFlags("import", writeGuideFile(t, guideCSV))...)
 	output.WaitForText(t, "Queued job 1.")
 	cancel()
 	return testservices.ReceiveValue(t, result)
@@ -75,7 +75,7 @@ func (d deployment) searchPlaces(t *testing.T) (places []api.Place) {
 func TestRemoteImport(t *testing.T) {
 	deployment := startDeployment(t)
 	deployment.startWorker(t)
-	path := writeGuide(t, strings.Replace(guideCSV, "name", "Sign & title", 1))
+	path := writeGuideFile(t, strings.Replace(guideCSV, "name", "Sign & title", 1))
 
 	output := mustExecuteCommand(t, deployment.addRemoteFlags(
 		"import", path, "--dataset", "Cafés & bars", "--attribution", "100% City guide", "--column", "name=Sign & title")...)
@@ -103,15 +103,27 @@ func TestRemoteImportFailsWithTheCauseOfAnInvalidFile(t *testing.T) {
 	deployment := startDeployment(t)
 	deployment.startWorker(t)
 
-	_, err := executeCommand(t, deployment.addRemoteFlags("import", writeGuide(t, ""))...)
+	_, err := executeCommand(t, deployment.addRemoteFlags("import", writeGuideFile(t, ""))...)
 
 	assert.Regexp(t, "^job 1 failed: .*the file is empty", err)
+}
+
+func TestRemoteImportKeepsAnotherRegionWithTheSameFileName(t *testing.T) {
+	deployment := startDeployment(t)
+	deployment.startWorker(t)
+	mustExecuteCommand(t, deployment.addRemoteFlags("import", writeGuideFile(t, guideCSV))...)
+	otherRegionPath := writeGuideFile(t, "name,lat,lng,time_zone\nKumo,41.9,-87.6,America/Chicago\n")
+
+	_, err := executeCommand(t, deployment.addRemoteFlags("import", otherRegionPath)...)
+
+	require.ErrorContains(t, err, "--dataset")
+	assert.Len(t, deployment.searchPlaces(t), 1)
 }
 
 func TestRemoteImportStatesTheSizeLimit(t *testing.T) {
 	deployment := startDeployment(t)
 
-	_, err := executeCommand(t, deployment.addRemoteFlags("import", writeGuide(t, strings.Repeat("a", 1<<20+1)))...)
+	_, err := executeCommand(t, deployment.addRemoteFlags("import", writeGuideFile(t, strings.Repeat("a", 1<<20+1)))...)
 
 	assert.ErrorContains(t, err, "maximum size is 1048576 bytes")
 }
@@ -119,13 +131,19 @@ func TestRemoteImportStatesTheSizeLimit(t *testing.T) {
 func TestEmptyServerFlagDoesNotImportLocally(t *testing.T) {
 	t.Setenv("DATABASE_URL", testdb.GenerateURL(t))
 
-	_, err := executeCommand(t, "import", writeGuide(t, guideCSV), "--server", "", "--email", operatorEmail)
+	_, err := executeCommand(t, "import", writeGuideFile(t, guideCSV), "--server", "", "--email", operatorEmail)
 
 	assert.ErrorContains(t, err, "--server and --email must each have a value")
 }
 
 func TestInterruptedImportSaysThatTheJobContinues(t *testing.T) {
 	assert.ErrorContains(t, startDeployment(t).interruptImport(t), "Job 1 continues on the server.")
+}
+
+func TestJobsWatchDoesNotSayThatAnUnknownJobContinues(t *testing.T) {
+	_, err := executeCommand(t, startDeployment(t).addRemoteFlags("jobs", "watch", "0")...)
+
+	assert.EqualError(t, err, "watch job 0: jobId: number must be at least 1")
 }
 
 func TestJobsWatchResumesAnInterruptedImport(t *testing.T) {

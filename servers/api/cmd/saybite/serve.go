@@ -2,9 +2,9 @@ package main
 
 import (
 	"github.com/spf13/cobra"
+	"gorm.io/gorm"
 
 	"saybite/internal/config"
-	"saybite/internal/database"
 	"saybite/internal/operators"
 	"saybite/internal/server"
 )
@@ -27,14 +27,11 @@ func runServe(command *cobra.Command, _ []string) error {
 	if err != nil {
 		return err
 	}
-	db, err := openDatabase(command.Context())
-	if err != nil {
-		return err
-	}
-	defer database.Close(db)
-	options := server.Options{Settings: settings, DB: db, Logger: newLogger(command)}
-	if adminSettings != nil {
-		options.Admin = &server.AdminOptions{Settings: *adminSettings, Operators: operators.NewRepository(db)}
-	}
-	return server.Run(command.Context(), options)
+	return runWithDatabase(command, func(db *gorm.DB) error {
+		options := server.Options{Settings: settings, DB: db, Logger: newLogger(command)}
+		if adminSettings != nil {
+			options.Admin = &server.AdminOptions{Settings: *adminSettings, Operators: operators.NewRepository(db)}
+		}
+		return server.Run(command.Context(), options)
+	})
 }

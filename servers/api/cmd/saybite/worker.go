@@ -2,9 +2,9 @@ package main
 
 import (
 	"github.com/spf13/cobra"
+	"gorm.io/gorm"
 
 	"saybite/internal/config"
-	"saybite/internal/database"
 	"saybite/internal/importer"
 	"saybite/internal/jobs"
 )
@@ -19,20 +19,18 @@ func newWorkerCommand() *cobra.Command {
 }
 
 func runWorker(command *cobra.Command, _ []string) error {
+	limitImportMemory()
 	settings, err := config.LoadWorker()
 	if err != nil {
 		return err
 	}
-	db, err := openDatabase(command.Context())
-	if err != nil {
-		return err
-	}
-	defer database.Close(db)
-	return jobs.RunWorker(command.Context(), jobs.WorkerOptions{
-		Settings: settings,
-		Timing:   jobs.DefaultTiming,
-		DB:       db,
-		Importer: importer.New(db),
-		Logger:   newLogger(command),
+	return runWithDatabase(command, func(db *gorm.DB) error {
+		return jobs.RunWorker(command.Context(), jobs.WorkerOptions{
+			Settings: settings,
+			Timing:   jobs.DefaultTiming,
+			DB:       db,
+			Importer: importer.New(db),
+			Logger:   newLogger(command),
+		})
 	})
 }

@@ -66,7 +66,7 @@ func (c *Client) renewToken(ctx context.Context) error {
 
 // CreateJob uploads the size bytes of content, and returns the job that will import them.
 func (c *Client) CreateJob(ctx context.Context, options importer.Options, content io.Reader, size int64) (adminapi.Job, error) {
-	params := adminapi.CreateJobParams{Dataset: options.Dataset, Attribution: options.Attribution}
+	params := adminapi.CreateJobParams{Dataset: options.Dataset, IsDefaultName: options.IsDefaultName, Attribution: options.Attribution}
 	for column, header := range options.ColumnMapping {
 		params.Column = append(params.Column, column+"="+header)
 	}

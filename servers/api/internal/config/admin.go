@@ -20,7 +20,7 @@ const (
 
 // Admin holds the settings of the /admin routes. docs/operators.md describes each variable.
 type Admin struct {
-	JWTSecret    string `env:"JWT_SECRET"`
+	JWTSecret    string `env:"JWT_SECRET,notEmpty"`
 	MaxUploadMiB int32  `env:"MAX_UPLOAD_MIB" envDefault:"2048"`
 	Queue        Queue
 	Storage      Storage

@@ -65,6 +65,14 @@ func TestInvalidAdminVariableIsNamed(t *testing.T) {
 	}
 }
 
+func TestEveryMissingAdminVariableIsNamedAtOnce(t *testing.T) {
+	setEnvironment(t, &config.Admin{}, variables{"S3_BUCKET": "uploads"})
+
+	_, err := config.LoadAdmin()
+
+	assert.Regexp(t, "JWT_SECRET.*REDIS_URL.*S3_ENDPOINT", err)
+}
+
 func TestInvalidWorkerVariableIsNamed(t *testing.T) {
 	for _, assignment := range []string{"S3_ENDPOINT=", "SMTP_HOST=", "SMTP_PORT=70000", "SMTP_SECURITY=ssl", "MAIL_FROM=imports"} {
 		t.Run(assignment, func(t *testing.T) {

@@ -91,8 +91,7 @@ func (w worker) sendHeartbeats(ctx context.Context, job storedJob, progress *ato
 
 // importUpload needs a local copy, because the importer reads a file in several passes.
 func (w worker) importUpload(ctx context.Context, job storedJob, onProgress func(importer.Progress)) (importer.Summary, error) {
-	// A job's attempts share the directory, so that a retry removes the copy of a killed worker.
-	directory := filepath.Join(os.TempDir(), "saybite-"+job.UploadID)
+	directory := getDownloadDirectory(job)
 	if err := os.MkdirAll(directory, 0o700); err != nil {
 		return importer.Summary{}, err
 	}
@@ -103,10 +102,17 @@ func (w worker) importUpload(ctx context.Context, job storedJob, onProgress func
 	}
 	return w.importer.ImportFile(ctx, path, importer.Options{
 		Dataset:       job.Dataset,
+		IsDefaultName: job.IsDefaultName,
 		Attribution:   job.Attribution,
 		ColumnMapping: job.ColumnMapping,
 		OnProgress:    onProgress,
 	})
+}
+
+// getDownloadDirectory is the same for each attempt, so that another worker on the host can remove
+// the copy of a killed one.
+func getDownloadDirectory(job storedJob) string {
+	return filepath.Join(os.TempDir(), "saybite-"+job.UploadID)
 }
 
 // endAttempt stores summary if importErr is nil, and the consequence of importErr otherwise.

@@ -54,11 +54,22 @@ func TestCommittedImportSucceedsDespiteACancellation(t *testing.T) {
 func TestCanceledJobOfAKilledWorkerDoesNotRestart(t *testing.T) {
 	f := createFixture(t)
 	id := f.createJob(lucaCSV)
-	f.updateJob(id, "status = 'running'")
-	f.cancelJob(id)
 	f.abandonJob(id)
+	f.cancelJob(id)
 
 	f.startWorker()
 
 	f.requireOutcome(id, adminapi.JobStatusCanceled, 1)
+}
+
+func TestImportThatAKilledWorkerCommittedIsNotReportedAsCanceled(t *testing.T) {
+	f := createFixture(t)
+	id := f.createJob(lucaCSV)
+	f.updateJob(id, "phase = 'optimizing'")
+	f.abandonJob(id)
+	f.cancelJob(id)
+
+	f.startWorker()
+
+	f.requireOutcome(id, adminapi.JobStatusSucceeded, 1)
 }

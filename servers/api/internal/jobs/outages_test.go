@@ -1,8 +1,6 @@
 package jobs_test
 
 import (
-	"context"
-	"io"
 	"strings"
 	"testing"
 
@@ -13,7 +11,6 @@ import (
 	"saybite/internal/adminapi"
 	"saybite/internal/config"
 	"saybite/internal/database"
-	"saybite/internal/jobs"
 )
 
 func TestJobCreatedDuringARedisOutageRunsAfterIt(t *testing.T) {
@@ -98,30 +95,4 @@ func TestUploadIsDeletedWhenItsJobCannotBeStored(t *testing.T) {
 
 	require.Error(t, err)
 	assert.Zero(t, f.CountUploads())
-}
-
-func TestLargeUploadThatIsCutHalfway(t *testing.T) {
-	f := createFixture(t)
-	service := f.openService()
-	ctx, cancel := context.WithCancel(t.Context())
-	defer cancel()
-	content, sender := io.Pipe()
-	result := make(chan error, 1)
-	go func() {
-		_, err := service.CreateJob(ctx, operatorEmail, guideOptions, content)
-		result <- err
-	}()
-	_, err := sender.Write(make([]byte, 17<<20))
-	require.NoError(t, err)
-
-	t.Run("reaches the storage before it ends", func(t *testing.T) {
-		testservices.WaitUntil(t, func() bool { return f.CountUploads() == 1 })
-	})
-	t.Run("leaves no parts", func(t *testing.T) {
-		// A lost connection cancels the request's context and fails the next read of its body.
-		cancel()
-		sender.CloseWithError(io.ErrUnexpectedEOF)
-		require.ErrorIs(t, testservices.ReceiveValue(t, result), jobs.ErrIncompleteUpload)
-		assert.Zero(t, f.CountUploads())
-	})
 }

@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"log/slog"
 	"math"
-	"os"
 	"strconv"
 	"time"
 
@@ -101,19 +100,4 @@ func (q queue) newTask(taskType string, job storedJob, delay time.Duration) *asy
 		// The handlers decide when to give up. A task that asynq archived would keep its ID reserved.
 		asynq.MaxRetry(math.MaxInt32),
 	)
-}
-
-// queueLogger implements asynq.Logger.
-type queueLogger struct {
-	logger *slog.Logger
-}
-
-func (l queueLogger) Debug(values ...any) { l.logger.Debug(fmt.Sprint(values...)) }
-func (l queueLogger) Info(values ...any)  { l.logger.Info(fmt.Sprint(values...)) }
-func (l queueLogger) Warn(values ...any)  { l.logger.Warn(fmt.Sprint(values...)) }
-func (l queueLogger) Error(values ...any) { l.logger.Error(fmt.Sprint(values...)) }
-
-func (l queueLogger) Fatal(values ...any) {
-	l.Error(values...)
-	os.Exit(1)
 }

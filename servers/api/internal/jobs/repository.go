@@ -20,6 +20,7 @@ var ErrNotFound = errors.New("job not found")
 // storedJob is a row of the jobs table.
 type storedJob struct {
 	adminapi.Job
+	IsDefaultName bool
 	Attribution   string
 	ColumnMapping map[string]string `gorm:"serializer:json"`
 	UploadID      string
@@ -79,7 +80,7 @@ func (r repository) requestCancellation(ctx context.Context, id int64) (storedJo
 	return r.queryJob(ctx, `
 		UPDATE jobs
 		SET is_cancel_requested = true, status = CASE status WHEN 'queued' THEN 'canceled' ELSE status END,
-			sequence = sequence + 1, active_at = now()
+			sequence = sequence + 1, active_at = CASE status WHEN 'queued' THEN now() ELSE active_at END
 		WHERE id = ? AND status IN ('queued', 'running')
 		RETURNING *`, id)
 }

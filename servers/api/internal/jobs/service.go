@@ -1,7 +1,7 @@
 // Package jobs imports uploaded files in the background. A Service accepts the uploads, and a worker
 // imports each one, deletes it and mails the report.
 //
-// PostgreSQL holds all state. The tasks in Redis are derived from it again and again, and each
+// PostgreSQL holds all state. The tasks in Redis are derived from it periodically, and each
 // handler checks it first, so a lost or duplicated task changes no result.
 package jobs
 
@@ -61,6 +61,7 @@ func (s *Service) CreateJob(ctx context.Context, operatorEmail string, options i
 	}
 	job := storedJob{
 		Job:           adminapi.Job{Dataset: options.Dataset, OperatorEmail: operatorEmail, Status: adminapi.JobStatusQueued},
+		IsDefaultName: options.IsDefaultName,
 		Attribution:   options.Attribution,
 		ColumnMapping: options.ColumnMapping,
 		UploadID:      rand.Text(),

@@ -153,39 +153,3 @@ func (w worker) newHandler(handleJob func(context.Context, storedJob) error) asy
 		return err
 	}
 }
-
-func (w worker) recoverAbandonedJobs(ctx context.Context) error {
-	jobs, err := w.repository.listAbandonedJobs(ctx, w.timing.HeartbeatTimeout)
-	if err != nil {
-		return err
-	}
-	for _, job := range jobs {
-		if err := w.endAttempt(ctx, job, "", errWorkerLost); err != nil && !errors.Is(err, ErrNotFound) {
-			return err
-		}
-	}
-	return nil
-}
-
-func (w worker) deleteUpload(ctx context.Context, job storedJob) error {
-	if !job.HasEnded() {
-		return nil
-	}
-	if err := w.storage.deleteUpload(ctx, job.UploadID); err != nil {
-		return err
-	}
-	return w.repository.markUploadDeleted(ctx, job.ID)
-}
-
-func (w worker) sendReport(ctx context.Context, job storedJob) error {
-	if !job.HasEnded() || !job.IsMailPending {
-		return nil
-	}
-	if err := w.mailer.sendReport(ctx, job.Job); err != nil {
-		if time.Since(job.ActiveAt) < mailRetryPeriod {
-			return err
-		}
-		w.logger.Error("report is undeliverable", "job", job.ID, "error", err)
-	}
-	return w.repository.clearPendingMail(ctx, job.ID)
-}

@@ -4,6 +4,8 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"os"
+	"path/filepath"
 	"sync/atomic"
 	"testing"
 
@@ -131,6 +133,24 @@ func TestKilledWorkersJobFinishesOnAnother(t *testing.T) {
 	f.startWorker()
 
 	f.requireOutcome(id, adminapi.JobStatusSucceeded, 2)
+}
+
+func TestKilledWorkersDownloadIsDeletedWithoutARetry(t *testing.T) {
+	f := createFixture(t)
+	id := f.createJob(lucaCSV)
+	var uploadID string
+	require.NoError(t, f.db.Raw("SELECT upload_id FROM jobs").Scan(&uploadID).Error)
+	downloadDirectory := filepath.Join(os.TempDir(), "saybite-"+uploadID)
+	require.NoError(t, os.Mkdir(downloadDirectory, 0o700))
+	f.abandonJob(id)
+	f.cancelJob(id)
+
+	f.startWorker()
+
+	testservices.WaitUntil(t, func() bool {
+		_, err := os.Stat(downloadDirectory)
+		return errors.Is(err, os.ErrNotExist)
+	})
 }
 
 func TestJobThatKillsEveryWorkerFails(t *testing.T) {

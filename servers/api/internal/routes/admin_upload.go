@@ -24,15 +24,24 @@ func (h adminHandlers) CreateJob(c *gin.Context, params adminapi.CreateJobParams
 		abortWithHandlerError(c, err)
 		return
 	}
-	options := importer.Options{Dataset: params.Dataset, Attribution: params.Attribution, ColumnMapping: map[string]string{}}
-	for _, pair := range params.Column {
-		column, header, _ := strings.Cut(pair, "=")
-		options.ColumnMapping[column] = header
-	}
-	job, err := h.services.Jobs.CreateJob(c.Request.Context(), c.GetString(operatorEmailKey{}), options, body)
+	job, err := h.services.Jobs.CreateJob(c.Request.Context(), c.GetString(operatorEmailKey{}), buildImportOptions(params), body)
 	sendResult(c, http.StatusAccepted, job, err)
 	if errors.Is(err, jobs.ErrStorageUnavailable) {
 		body.discardRemainder()
+	}
+}
+
+func buildImportOptions(params adminapi.CreateJobParams) importer.Options {
+	columnMapping := map[string]string{}
+	for _, pair := range params.Column {
+		column, header, _ := strings.Cut(pair, "=")
+		columnMapping[column] = header
+	}
+	return importer.Options{
+		Dataset:       params.Dataset,
+		IsDefaultName: params.IsDefaultName,
+		Attribution:   params.Attribution,
+		ColumnMapping: columnMapping,
 	}
 }
 
