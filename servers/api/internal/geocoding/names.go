@@ -24,7 +24,8 @@ var expansionByAbbreviation = map[string]string{
 }
 
 var (
-	directions = []string{"north", "south", "east", "west", "northeast", "northwest", "southeast", "southwest"}
+	directions           = []string{"north", "south", "east", "west", "northeast", "northwest", "southeast", "southwest"}
+	ordinalSuffixByDigit = map[byte]string{'1': "st", '2': "nd", '3': "rd"}
 	// initialismPattern matches "N.Y.C." and "D.C".
 	initialismPattern = regexp.MustCompile(`\b(?:[A-Za-z]\.)+[A-Za-z]\b`)
 )
@@ -59,10 +60,9 @@ func isNumberedStreet(word, nextWord string) bool {
 }
 
 func formatOrdinal(number string) string {
-	for lastDigit, suffix := range map[string]string{"1": "st", "2": "nd", "3": "rd"} {
-		if strings.HasSuffix(number, lastDigit) && !strings.HasSuffix(number, "1"+lastDigit) {
-			return number + suffix
-		}
+	leadingDigits, lastDigit := number[:len(number)-1], number[len(number)-1]
+	if suffix, isIrregular := ordinalSuffixByDigit[lastDigit]; isIrregular && !strings.HasSuffix(leadingDigits, "1") {
+		return number + suffix
 	}
 	return number + "th"
 }

@@ -21,14 +21,14 @@ const (
 )
 
 var (
-	// centerPhrase matches a normalized query that means the center of the diner's own city.
-	centerPhrase = regexp.MustCompile(`^(downtown|(city|town) cent(er|re))$`)
-	// vagueAffix matches what may surround a name without being part of it, such as a house number.
-	vagueAffix = regexp.MustCompile(`^((near|around|in|on|at) (the )?)?` +
+	// centerRegexp matches a normalized query that means the center of the diner's own city.
+	centerRegexp = regexp.MustCompile(`^(downtown|(city|town) cent(er|re))$`)
+	// vagueAffixRegexp matches what may surround a name without being part of it, such as a house number.
+	vagueAffixRegexp = regexp.MustCompile(`^((near|around|in|on|at) (the )?)?` +
 		`((downtown|uptown|midtown|central|greater|(city|town|cent(er|re)) of|\d+[a-z]?) )?` +
 		`| (downtown|(city|town) cent(er|re)|city|area|district|neighbou?rhood|station|\d+[a-z]?( \d{4})?( usa?| united states)?)$`)
-	// zipCodePhrase matches a normalized query such as "zip code 04101" or "04101-2802".
-	zipCodePhrase = regexp.MustCompile(`^(?:zip ?(?:code)? )?(\d{5})(?: \d{4})?$`)
+	// zipCodeRegexp matches a normalized query such as "zip code 04101" or "04101-2802".
+	zipCodeRegexp = regexp.MustCompile(`^(?:zip ?(?:code)? )?(\d{5})(?: \d{4})?$`)
 )
 
 // cityKeyByNickname applies to a whole name only, because "la" also begins "La Jolla".
@@ -63,8 +63,8 @@ func listSplits(words []string) []querySplit {
 // buildPatterns returns every reading of a query, which must have at least one word.
 func buildPatterns(words []string) []pattern {
 	patterns := slices.Concat(buildExactPatterns(words, exactMatch), buildPrefixPatterns(words))
-	query := zipCodePhrase.ReplaceAllString(strings.Join(words, " "), "$1")
-	simplifiedWords := splitWords(vagueAffix.ReplaceAllString(query, ""))
+	query := zipCodeRegexp.ReplaceAllString(strings.Join(words, " "), "$1")
+	simplifiedWords := splitWords(vagueAffixRegexp.ReplaceAllString(query, ""))
 	if len(simplifiedWords) < len(words) {
 		patterns = append(patterns, buildExactPatterns(simplifiedWords, simplifiedMatch)...)
 	}

@@ -26,7 +26,7 @@ const (
 
 // matchQuery reads three bounded sets of rows for each pattern, so that a one-letter prefix does
 // not scan the table: the first names, the major cities, and the rows near the position.
-// A distant row precedes the near ones only when it is a city that the query names in full.
+// A distant row precedes the near ones only when it is a major city that the query names in full.
 const matchQuery = `
 	SELECT kind, name, area_name, lat, lng
 	FROM unnest(CAST(@levels AS integer[]), CAST(@first_keys AS text[]), CAST(@last_keys AS text[]), CAST(@area_expressions AS text[]))
@@ -39,7 +39,7 @@ const matchQuery = `
 		SELECT * FROM locations WHERE name_key BETWEEN first_key AND last_key AND cell_id = ANY(@cell_ids)
 	) AS candidate
 	WHERE area_expression = '' OR area_keys ~ area_expression
-	ORDER BY ` + distanceKmExpression + ` <= @near_radius_km OR kind = 'city' AND level < @prefix_level DESC,
+	ORDER BY ` + distanceKmExpression + ` <= @near_radius_km OR is_major AND level < @prefix_level DESC,
 		level, ` + scoreExpression + ` DESC, name_key, lat, lng
 	LIMIT 100`
 
@@ -94,7 +94,7 @@ func (r *Repository) findLocations(ctx context.Context, words []string, position
 	switch {
 	case err != nil:
 		return nil, err
-	case position != nil && centerPhrase.MatchString(strings.Join(words, " ")):
+	case position != nil && centerRegexp.MatchString(strings.Join(words, " ")):
 		cities, err := r.listCoveredCities(ctx, position)
 		return keepVicinity(slices.Concat(matches, cities), *position), err
 	case len(matches) > 0:
