@@ -9,8 +9,6 @@ import (
 const (
 	// maxValueLength is four times OpenStreetMap's limit, for values with full day names.
 	maxValueLength = 1020
-	// typicalTokenCount is a constant capacity, which keeps the tokens of most values on the stack.
-	typicalTokenCount = 48
 	// maxHour allows the grammar's times past midnight, such as 26:00.
 	maxHour    = 48
 	noonMinute = 12 * MinutesPerHour
@@ -26,7 +24,7 @@ func Parse(value string) (Schedule, error) {
 	if len(value) > maxValueLength {
 		return nil, fmt.Errorf("value has %d bytes, and the limit is %d", len(value), maxValueLength)
 	}
-	tokens, err := appendTokens(make([]token, 0, typicalTokenCount), value)
+	tokens, err := tokenizeValue(value)
 	if err != nil {
 		return nil, err
 	}

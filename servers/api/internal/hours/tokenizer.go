@@ -82,8 +82,9 @@ func buildTokensByWord() map[string]token {
 	return tokens
 }
 
-// appendTokens appends the tokens of value, of which the last is a tokenEnd.
-func appendTokens(tokens []token, value string) ([]token, error) {
+// tokenizeValue returns the tokens of value, of which the last is a tokenEnd.
+func tokenizeValue(value string) ([]token, error) {
+	tokens := make([]token, 0, len(value)/2)
 	remainder := strings.ToLower(value)
 	for {
 		remainder = strings.TrimSpace(remainder)

@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/lib/pq"
@@ -14,9 +13,6 @@ import (
 	"saybite/internal/bulk"
 	"saybite/internal/importer/formats"
 )
-
-// maxEditedRecordCount is how many records an edit may remove from a short list, even if that is all of them.
-const maxEditedRecordCount = 5
 
 // ErrDatasetNotFound is wrapped by the error of RemoveDataset for an unknown name.
 var ErrDatasetNotFound = errors.New("dataset not found")
@@ -89,9 +85,8 @@ func createDataset(ctx context.Context, tx bulk.Transaction, path string, option
 	if err != nil {
 		return Dataset{}, nil, err
 	}
-	if summary.RecordCount == 0 {
-		cause := strings.TrimSpace("it has no usable restaurant record\n" + summary.formatSkipped())
-		return Dataset{}, nil, fmt.Errorf("%w: %s", formats.ErrInvalidFile, cause)
+	if err := checkRecordCount(*summary, fileInfo); err != nil {
+		return Dataset{}, nil, err
 	}
 	summary.Warnings = append(summary.Warnings, fileInfo.Warnings...)
 	dataset.Attributions = listNonEmpty(fileInfo.Attribution, options.Attribution)
@@ -116,31 +111,4 @@ func deleteDataset(tx bulk.Transaction, dataset Dataset) ([]uint64, error) {
 		return nil, fmt.Errorf("delete dataset %q: %w", dataset.Name, err)
 	}
 	return signatures, nil
-}
-
-// countMissing counts the signatures that are not among sortedSignatures.
-func countMissing(signatures, sortedSignatures []uint64) int {
-	missingCount := 0
-	for _, signature := range signatures {
-		if _, isFound := slices.BinarySearch(sortedSignatures, signature); !isFound {
-			missingCount++
-		}
-	}
-	return missingCount
-}
-
-// checkReplacement refuses a file that is unlikely to be a new version of previous, such as the
-// second of two cities that were both downloaded as export.geojson.
-func checkReplacement(previous, replacement Dataset, removedCount int) error {
-	if 2*removedCount <= previous.RecordCount {
-		return nil
-	}
-	isInReplacement := func(tileID int32) bool { return slices.Contains(replacement.TileIDs, tileID) }
-	if removedCount <= maxEditedRecordCount && slices.ContainsFunc(previous.TileIDs, isInReplacement) {
-		return nil
-	}
-	return fmt.Errorf("%w: %s", ErrInvalidOptions, printer.Sprintf(
-		"dataset %q already exists, and this file would remove %d of its %d restaurants; "+
-			"to keep them, pass --dataset with a new name; to remove them, pass --dataset %[1]q",
-		previous.Name, removedCount, previous.RecordCount))
 }

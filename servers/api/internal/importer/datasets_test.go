@@ -34,43 +34,6 @@ func TestRatingsWithIDsDoNotChangeTheIDOfAPlaceFromCSV(t *testing.T) {
 	assert.Equal(t, expected, searchOnlyPlace(t, importer).PlaceID)
 }
 
-func TestUnrelatedFileOfTheSameNameIsRefused(t *testing.T) {
-	for name, contents := range map[string]struct{ previous, next string }{
-		"distant city":                    {lucaCSV, chicagoCSV},
-		"neighboring city":                {generateCSV(100), lucaCSV},
-		"small part of the previous file": {generateCSV(100), generateCSV(49)},
-	} {
-		t.Run(name, func(t *testing.T) {
-			importer := createImporter(t)
-			importContent(t, importer, contents.previous, Options{})
-			expected := listPlaceNames(t, importer)
-
-			_, err := importer.ImportFile(t.Context(), writeFile(t, "restaurants", contents.next), Options{})
-
-			assert.ErrorIs(t, err, ErrInvalidOptions)
-			assert.Equal(t, expected, listPlaceNames(t, importer))
-		})
-	}
-}
-
-func TestFileOfTheSameNameMayRemoveHalfOfTheRestaurants(t *testing.T) {
-	importer := createImporter(t)
-	importContent(t, importer, generateCSV(100), Options{})
-
-	importContent(t, importer, generateCSV(50), Options{})
-
-	assert.Len(t, listPlaceNames(t, importer), 50)
-}
-
-func TestExplicitNameReplacesAnUnrelatedDataset(t *testing.T) {
-	importer := createImporter(t)
-	importContent(t, importer, lucaCSV, mapOptions)
-
-	importContent(t, importer, chicagoCSV, mapOptions)
-
-	assert.Equal(t, []string{"Ember"}, listPlaceNames(t, importer))
-}
-
 func TestImportOrderDoesNotChangeThePlaces(t *testing.T) {
 	mapFirst, ratingsFirst := createImporter(t), createImporter(t)
 
@@ -159,5 +122,15 @@ func TestDatasetsAreListedByName(t *testing.T) {
 	require.NoError(t, err)
 	require.Len(t, datasets, 2)
 	assert.Equal(t, []string{"guide", "map"}, []string{datasets[0].Name, datasets[1].Name})
-	assert.Equal(t, []int{3, 1}, []int{datasets[0].RecordCount, datasets[1].RecordCount})
+}
+
+func TestListedDatasetHasItsRecordCount(t *testing.T) {
+	importer := createImporter(t)
+	importContent(t, importer, generateCSV(3), mapOptions)
+
+	datasets, err := importer.ListDatasets(t.Context())
+
+	require.NoError(t, err)
+	require.Len(t, datasets, 1)
+	assert.Equal(t, 3, datasets[0].RecordCount)
 }

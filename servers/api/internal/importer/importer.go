@@ -79,20 +79,24 @@ func replaceDataset(ctx context.Context, tx bulk.Transaction, path string, optio
 		summary.IsSampleIgnored = true
 		return nil
 	}
-	// A sample never has another dataset beside it, so an import replaces one dataset at most.
 	var previous Dataset
+	var previousSignatures []uint64
+	// A sample never has another dataset beside it, so an import replaces one dataset at most.
 	if index := slices.IndexFunc(datasets, func(dataset Dataset) bool { return dataset.Name == options.Dataset || dataset.IsSample }); index >= 0 {
 		previous = datasets[index]
+		if previousSignatures, err = deleteDataset(tx, previous); err != nil {
+			return err
+		}
 	}
-	previousSignatures, err := deleteDataset(tx, previous)
-	if err != nil {
-		return err
+	if previous.IsSample {
+		summary.IsSampleRemoved, previousSignatures = true, nil
 	}
+	summary.PreviousRecordCount = len(previousSignatures)
 	dataset, signatures, err := createDataset(ctx, tx, path, options, summary)
 	if err != nil {
 		return err
 	}
-	summary.setReplacedDataset(previous, countMissing(previousSignatures, signatures))
+	summary.RemovedCount = countMissing(previousSignatures, signatures)
 	if options.IsDefaultName {
 		if err := checkReplacement(previous, dataset, summary.RemovedCount); err != nil {
 			return err

@@ -50,14 +50,6 @@ type SkippedGroup struct {
 	Examples []string
 }
 
-func (s *Summary) setReplacedDataset(previous Dataset, removedCount int) {
-	if previous.IsSample {
-		s.IsSampleRemoved = true
-	} else {
-		s.PreviousRecordCount, s.RemovedCount = previous.RecordCount, removedCount
-	}
-}
-
 func (s *Summary) addSkippedRecord(skipped formats.SkippedRecord) {
 	index := slices.IndexFunc(s.Skipped, func(group SkippedGroup) bool { return group.Cause == string(skipped.Cause) })
 	if index < 0 {

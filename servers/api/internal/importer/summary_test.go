@@ -36,6 +36,13 @@ func TestSummaryCountsARemovedRecordAtATileEdgeOnce(t *testing.T) {
 	assert.Equal(t, 1, importContent(t, importer, lucaCSV, Options{}).RemovedCount)
 }
 
+func TestSummaryReportsTheReplacedSample(t *testing.T) {
+	importer := createImporter(t)
+	importContent(t, importer, chicagoCSV, Options{Dataset: "sample", IsSample: true})
+
+	assert.Contains(t, importContent(t, importer, lucaCSV, Options{}).String(), "It replaces the sample dataset.")
+}
+
 func TestSummaryOmitsThePlacesOfOtherDatasets(t *testing.T) {
 	importer := createImporter(t)
 	importContent(t, importer, lucaOverpassJSON, mapOptions)

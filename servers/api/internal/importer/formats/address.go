@@ -13,6 +13,9 @@ var streetFirstCountries = strings.Fields("AR AT BE BR CH CL CZ DE DK EE ES FI G
 // usLocalityPattern matches the end of "12 Oak St, Portland, ME 04101, USA".
 var usLocalityPattern = regexp.MustCompile(`^(.+), ([^,]+), ([A-Z]{2})(?:,? (\d{5})(?:-\d{4})?)?(?:, (?:USA?|United States))?$`)
 
+// unitPattern matches "Suite 200", "Unit B" and "#4".
+var unitPattern = regexp.MustCompile(`(?i)(?:\b(?:suite|ste|unit|apt|floor)\.? #?|# ?)(?:\d[\w-]*|[a-z]\d*\b)`)
+
 // completeAddress derives StreetLine from HouseNumber and Street, or those two from StreetLine.
 func completeAddress(address Address) Address {
 	address.State, address.Country = normalizeRegionCode(address.State), normalizeRegionCode(address.Country)
@@ -21,8 +24,7 @@ func completeAddress(address Address) Address {
 	}
 	if address.Street == "" && address.StreetLine != "" {
 		address = extractLocality(address)
-		firstPart, _, _ := strings.Cut(address.StreetLine, ",")
-		address.HouseNumber, address.Street = splitHouseNumber(firstPart)
+		address.HouseNumber, address.Street = splitStreetLine(address.StreetLine)
 	}
 	return address
 }
@@ -72,6 +74,21 @@ func extractLocality(address Address) Address {
 		}
 	}
 	return address
+}
+
+// splitStreetLine ignores a unit, and accepts the comma of "12, rue du Chêne" and "Via Roma, 12".
+func splitStreetLine(streetLine string) (houseNumber, street string) {
+	firstPart, remainder, _ := strings.Cut(strings.TrimLeft(unitPattern.ReplaceAllString(streetLine, ""), ", "), ",")
+	secondPart, _, _ := strings.Cut(remainder, ",")
+	firstPart, secondPart = strings.TrimSpace(firstPart), strings.TrimSpace(secondPart)
+	if isHouseNumber(firstPart) {
+		return firstPart, secondPart
+	}
+	houseNumber, street = splitHouseNumber(firstPart)
+	if houseNumber == "" && isHouseNumber(secondPart) {
+		houseNumber = secondPart
+	}
+	return houseNumber, street
 }
 
 // splitHouseNumber separates the number of "12 Oak St" or "Hauptstraße 12", but not of "5th Ave".

@@ -19,13 +19,14 @@ func readCSV(ctx context.Context, file *inputFile, columnMapping map[string]stri
 		return err
 	}
 	if ignored := scanner.header.listIgnoredHeaders(); len(ignored) > 0 {
-		output.warnings = append(output.warnings, fmt.Sprintf("These columns were ignored: %s.", strings.Join(ignored, ", ")))
+		output.info.Warnings = append(output.info.Warnings, fmt.Sprintf("These columns were ignored: %s.", strings.Join(ignored, ", ")))
 	}
 
 	converter := rowConverter{fieldParser: &output.fieldParser, header: &scanner.header}
 	for {
 		cells, reason, err := scanner.readRow()
 		if errors.Is(err, io.EOF) {
+			output.info.MayBeTruncated = !scanner.endsWithLineBreak()
 			return scanner.checkLastRow()
 		}
 		if err != nil {

@@ -9,6 +9,7 @@ import (
 	_ "time/tzdata" // Time zone names must validate on a host without a zone database.
 
 	"saybite/internal/api"
+	"saybite/internal/taxonomy"
 )
 
 // nullMarkers are what people and exporters write for an unknown value.
@@ -178,7 +179,7 @@ func (c *rowConverter) parseDiets() []api.Diet {
 	var diets []api.Diet
 	for item := range splitList(c.getValue(columnDietary)) {
 		if diet, isKnown := dietVocabulary.findValue(item); isKnown {
-			diets = appendDistinct(diets, diet)
+			diets = taxonomy.AppendUnique(diets, diet)
 		} else {
 			c.ignoreValue(columnDietary.String(), item)
 		}

@@ -87,6 +87,13 @@ func TestCSVSplitsAnAddress(t *testing.T) {
 	}
 }
 
+func TestCSVFindsTheStreetAmongUnitsAndCommas(t *testing.T) {
+	for _, value := range []string{"Suite 4, 12 Oak St", "12 Oak St #4", "12 Oak St Ste. 200", "12 Oak St Unit B", "12, Oak St", "Oak St, 12"} {
+		expected := Address{StreetLine: value, HouseNumber: "12", Street: "Oak St"}
+		assert.Equal(t, expected, readOnlyRecord(t, buildCSV("address", value)).Address)
+	}
+}
+
 func TestCSVRemovesTheCityFromTheStreetLine(t *testing.T) {
 	record := readOnlyRecord(t, "name;lat;lng;address;city\nLuca;1;2;Eichenweg 12, 10115 Berlin;Berlin\n")
 	assert.Equal(t, "Eichenweg 12", record.Address.StreetLine)

@@ -108,10 +108,14 @@ func (s *rowScanner) classifyRowError(err error) (*rejection, error) {
 // checkLastRow detects a file that ends within a row. Some programs omit trailing empty cells, so
 // a short last row is only suspect when it lacks a line break and all other rows are complete.
 func (s *rowScanner) checkLastRow() error {
-	if s.cellCount < len(s.header.cells) && s.shortRowCount == 1 && s.source.lastByte != '\n' {
+	if s.cellCount < len(s.header.cells) && s.shortRowCount == 1 && !s.endsWithLineBreak() {
 		return newInvalidFileError("the file is truncated: line %d ends after %d of %d cells", s.lineNumber, s.cellCount, len(s.header.cells))
 	}
 	return nil
+}
+
+func (s *rowScanner) endsWithLineBreak() bool {
+	return s.source.lastByte == '\n'
 }
 
 func isEmptyRow(cells []string) bool {

@@ -2,11 +2,11 @@ package formats
 
 import "fmt"
 
-// emitter passes the content of a file to a Sink, and collects the warnings about it.
+// emitter passes the content of a file to a Sink, and collects the facts about it.
 type emitter struct {
 	fieldParser
-	sink     Sink
-	warnings []string
+	sink Sink
+	info FileInfo
 }
 
 // rejection is a SkippedRecord whose position is not known yet.
@@ -23,11 +23,11 @@ func (e *emitter) skipRecord(position string, reason *rejection) {
 	e.sink.AddSkippedRecord(SkippedRecord{Position: position, Cause: reason.cause, Detail: reason.detail})
 }
 
-func (e *emitter) listWarnings() []string {
-	warnings := e.warnings
+func (e *emitter) buildFileInfo() FileInfo {
+	info := e.info
 	for _, field := range e.ignoredFields {
-		warnings = append(warnings,
+		info.Warnings = append(info.Warnings,
 			fmt.Sprintf("Unsupported %s values were ignored: %d, such as %q.", field.name, field.valueCount, field.firstValue))
 	}
-	return warnings
+	return info
 }

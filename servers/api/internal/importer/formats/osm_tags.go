@@ -5,6 +5,7 @@ import (
 	"strings"
 
 	"saybite/internal/api"
+	"saybite/internal/taxonomy"
 )
 
 // tags holds the OpenStreetMap tags of one feature.
@@ -60,9 +61,9 @@ var allDiets = []api.Diet{api.DietVegan, api.DietVegetarian, api.DietGlutenFree,
 // amenityRules lists the tags that confirm and that deny each amenity. Any other value, such as
 // wheelchair=limited, leaves the amenity unknown.
 var amenityRules = []struct {
-	amenity api.Amenity
-	denial  tagSelector
-	proofs  []tagSelector
+	amenity       api.Amenity
+	denial        tagSelector
+	confirmations []tagSelector
 }{
 	{api.AmenityDriveThrough, selectTag("drive_through", "no"), []tagSelector{selectTag("drive_through", "yes only")}},
 	{api.AmenityOutdoorSeating, selectTag("outdoor_seating", "no"), []tagSelector{
@@ -171,7 +172,7 @@ func (t tags) getAmenities() (present, absent []api.Amenity) {
 	for _, rule := range amenityRules {
 		if t.matchesAny(rule.denial) {
 			absent = append(absent, rule.amenity)
-		} else if t.matchesAny(rule.proofs...) {
+		} else if t.matchesAny(rule.confirmations...) {
 			present = append(present, rule.amenity)
 		}
 	}
@@ -195,7 +196,7 @@ func (t tags) getAlternateNames() []string {
 	for _, key := range []string{"name:en", "short_name", "alt_name", "official_name"} {
 		for name := range strings.SplitSeq(t[key], ";") {
 			if name = cleanText(name); name != "" && name != t["name"] {
-				names = appendDistinct(names, name)
+				names = taxonomy.AppendUnique(names, name)
 			}
 		}
 	}

@@ -25,8 +25,7 @@ func ReadFile(ctx context.Context, path string, options Options, sink Sink) (Fil
 		return FileInfo{}, err
 	}
 
-	output := &emitter{sink: sink}
-	attribution := OpenStreetMapAttribution
+	output := &emitter{sink: sink, info: FileInfo{Attribution: OpenStreetMapAttribution}}
 	text := bytes.TrimLeft(prefix, byteOrderMark+" \t\r\n")
 	switch {
 	case len(text) == 0:
@@ -45,14 +44,14 @@ func ReadFile(ctx context.Context, path string, options Options, sink Sink) (Fil
 	case text[0] == '<':
 		err = newInvalidFileError("the file is XML or HTML; expected .osm.pbf, Overpass JSON ([out:json]), GeoJSON or CSV")
 	default:
-		attribution = ""
+		output.info.Attribution = ""
 		err = readCSV(ctx, file, options.ColumnMapping, output)
 	}
 	if err != nil {
 		return FileInfo{}, err
 	}
 	file.onProgress(1)
-	return FileInfo{Attribution: attribution, Warnings: output.listWarnings()}, nil
+	return output.buildFileInfo(), nil
 }
 
 func readPrefix(ctx context.Context, file *inputFile) ([]byte, error) {

@@ -128,6 +128,8 @@ type Options struct {
 type FileInfo struct {
 	// Attribution is the credit that the file's format implies. It is empty for CSV.
 	Attribution string
+	// MayBeTruncated is true for CSV without a final line break, which may be cut in its last cell.
+	MayBeTruncated bool
 	// Warnings holds one sentence for each kind of value or column that was ignored.
 	Warnings []string
 }

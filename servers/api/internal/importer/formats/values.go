@@ -5,10 +5,11 @@ import (
 	"iter"
 	"math"
 	"net/url"
-	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
+
+	"saybite/internal/taxonomy"
 )
 
 // The app sends names and types back to POST /interpret, so they must fit PlaceSummary in openapi.yaml.
@@ -75,17 +76,10 @@ func parseTypes(value string) []string {
 	var types []string
 	for item := range splitList(value) {
 		if len(types) < maxTypeCount {
-			types = appendDistinct(types, truncateText(item, maxTypeLength))
+			types = taxonomy.AppendUnique(types, truncateText(item, maxTypeLength))
 		}
 	}
 	return types
-}
-
-func appendDistinct[Item comparable](items []Item, item Item) []Item {
-	if slices.Contains(items, item) {
-		return items
-	}
-	return append(items, item)
 }
 
 // validateCoordinates also rejects 0, 0, which exports write for a missing position.
