@@ -49,6 +49,11 @@ func ListCoveringCellIDs(center Point, radiusM float64) []int32 {
 	return cells.listCellIDs()
 }
 
+// ListCoarseCellIDs is ListCoveringCellIDs in the coarsest grid.
+func ListCoarseCellIDs(center Point, radiusM float64) []int32 {
+	return grids[len(grids)-1].getCellRange(computeBoundingBox(center, radiusM)).listCellIDs()
+}
+
 // ComputeSpatialKey returns the position of point on a Z-order curve. When rows are sorted by it,
 // the rows of any cell of any grid are adjacent.
 func ComputeSpatialKey(point Point) int64 {
@@ -60,6 +65,14 @@ func ComputeSpatialKey(point Point) int64 {
 		key |= (row>>bit&1)<<(2*bit+1) | (column>>bit&1)<<(2*bit)
 	}
 	return key
+}
+
+// ComputeSpatialKeyRange returns an inclusive range that contains the key of every point within
+// radiusM of center, except for the points across the antimeridian.
+func ComputeSpatialKeyRange(center Point, radiusM float64) (firstKey, lastKey int64) {
+	southWest, northEast := computeBoundingBox(center, radiusM)
+	southWest.Lng, northEast.Lng = max(southWest.Lng, -180), min(northEast.Lng, 180)
+	return ComputeSpatialKey(southWest), ComputeSpatialKey(northEast)
 }
 
 // computeBoundingBox returns the corners of a box around a circle. They are not wrapped, so their

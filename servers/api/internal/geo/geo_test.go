@@ -61,8 +61,9 @@ func TestCoveringCellsContainEveryPointOnTheCircle(t *testing.T) {
 					Lat: min(max(testCase.center.Lat+scale*(random.Float64()-0.5), -90), 90),
 					Lng: math.Remainder(testCase.center.Lng+scale*testCase.lngSpread*(random.Float64()-0.5), 360),
 				}
-				cellIDs := geo.ListCoveringCellIDs(testCase.center, geo.ComputeDistanceM(testCase.center, point))
-				require.True(t, isCovered(point, cellIDs), "point %v", point)
+				radiusM := geo.ComputeDistanceM(testCase.center, point)
+				require.True(t, isCovered(point, geo.ListCoveringCellIDs(testCase.center, radiusM)), "point %v", point)
+				require.True(t, isCovered(point, geo.ListCoarseCellIDs(testCase.center, radiusM)), "point %v in the coarsest grid", point)
 			}
 		})
 	}
@@ -99,5 +100,18 @@ func TestSpatialOrderKeepsThePointsOfACellAdjacent(t *testing.T) {
 			}
 			lastIndexByCellID[cellID] = index
 		}
+	}
+}
+
+func TestSpatialKeyRangeContainsEveryPointOnTheCircle(t *testing.T) {
+	random := rand.New(rand.NewPCG(5, 6))
+	center := geo.Point{Lat: 51.5, Lng: -179.9}
+	for range 2000 {
+		point := geo.Point{Lat: center.Lat + random.Float64() - 0.5, Lng: -180 + random.Float64()}
+
+		firstKey, lastKey := geo.ComputeSpatialKeyRange(center, geo.ComputeDistanceM(center, point))
+
+		key := geo.ComputeSpatialKey(point)
+		require.True(t, firstKey <= key && key <= lastKey, "point %v", point)
 	}
 }

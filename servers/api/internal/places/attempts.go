@@ -11,14 +11,26 @@ import (
 	"saybite/internal/taxonomy"
 )
 
+type attemptKind int
+
+const (
+	// nameAttempt matches a restaurant's name, so few places meet its condition.
+	nameAttempt attemptKind = iota
+	// categoryAttempt matches the places that meet every requirement and diet.
+	categoryAttempt
+	// partialAttempt matches the places that meet any primary requirement.
+	partialAttempt
+	// broadAttempt has no requirement or diet, so nearly every place meets its condition.
+	broadAttempt
+)
+
 // attempt is one interpretation of the search text.
 type attempt struct {
+	kind      attemptKind
 	condition clause.Expr
 	// When a match meets one of preferredConditions, the matches that meet none are dropped. This
 	// saves the round trip of a separate attempt.
 	preferredConditions []clause.Expr
-	// isBroad is true when nearly every place meets condition.
-	isBroad bool
 }
 
 // listAttempts returns the interpretations of the search text, the most likely first.
@@ -41,13 +53,13 @@ func listAttempts(request request) []attempt {
 func listCategoryAttempts(request request) []attempt {
 	requirements := request.subject.Requirements
 	isSuitableVenue := matchSuitableVenues(request)
-	attempts := []attempt{{
-		condition: matchAll(isSuitableVenue, matchAll(matchRequirements(requirements)...)),
-		isBroad:   len(requirements) == 0 && len(request.listDiets()) == 0,
-	}}
+	if len(requirements) == 0 && len(request.listDiets()) == 0 {
+		return []attempt{{kind: broadAttempt, condition: isSuitableVenue}}
+	}
+	attempts := []attempt{{kind: categoryAttempt, condition: matchAll(isSuitableVenue, matchAll(matchRequirements(requirements)...))}}
 	// Few records confirm every part of "noodles and dumplings" or "Korean diner".
 	if primary := listPrimaryRequirements(requirements); len(requirements) > 1 && len(primary) > 0 {
-		attempts = append(attempts, attempt{condition: matchAll(isSuitableVenue, matchAny(matchRequirements(primary)...))})
+		attempts = append(attempts, attempt{kind: partialAttempt, condition: matchAll(isSuitableVenue, matchAny(matchRequirements(primary)...))})
 	}
 	return attempts
 }

@@ -6,13 +6,23 @@ import (
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
+
+	"saybite/internal/geo"
 )
 
-const (
-	// firstRadiusM keeps the first query short in a dense city.
-	firstRadiusM = 600.0
-	radiusGrowth = 4
-)
+// sampleCondition selects 150 rows on each side of the origin on the Z-order curve. Most of them are
+// near the origin, and their count does not depend on how dense the area is. It selects no row when
+// the search area has at most 600, because reading those is faster than sampling them first.
+const sampleCondition = `
+	EXISTS (SELECT FROM places WHERE spatial_key BETWEEN @firstKey AND @lastKey ORDER BY spatial_key OFFSET 600)
+	AND spatial_key >= (
+		SELECT coalesce(min(spatial_key), @originKey)
+		FROM (SELECT spatial_key FROM places WHERE spatial_key < @originKey ORDER BY spatial_key DESC LIMIT 150) AS preceding_rows
+	)
+	AND spatial_key <= (
+		SELECT coalesce(max(spatial_key), @originKey)
+		FROM (SELECT spatial_key FROM places WHERE spatial_key > @originKey ORDER BY spatial_key LIMIT 150) AS following_rows
+	)`
 
 // ratingTiers holds the highest rating of each tier. A place's tier is one of its search terms.
 var ratingTiers = []float64{defaultRating, 4, 4.5, maxRating}
@@ -28,11 +38,20 @@ func newCircleBounds(request request, radiusM float64) scanBounds {
 	return scanBounds{radiusM, matchCoveringCells(request.origin, radiusM)}
 }
 
-// findScanBounds returns bounds that hold the same best rows as the whole radius, among far fewer
-// matches. It grows a circle until that has a cutoff, which every one of the best rows must reach.
+func newSampleBounds(request request) scanBounds {
+	firstKey, lastKey := geo.ComputeSpatialKeyRange(request.origin, request.radiusM)
+	parameters := map[string]any{"originKey": geo.ComputeSpatialKey(request.origin), "firstKey": firstKey, "lastKey": lastKey}
+	return scanBounds{request.radiusM, gorm.Expr("?", clause.NamedExpr{SQL: sampleCondition, Vars: []any{parameters}})}
+}
+
+// findScanBounds returns bounds that hold the same best rows as the whole radius.
 func findScanBounds(db *gorm.DB, request request, attempt attempt) (scanBounds, error) {
-	for radiusM := firstRadiusM; radiusM <= request.radiusM/2; radiusM *= radiusGrowth {
-		cutoff, err := queryCutoff(db, request, attempt, newCircleBounds(request, radiusM))
+	switch attempt.kind {
+	case nameAttempt:
+		return scanBounds{request.radiusM, matchCoarseCells(request.origin, request.radiusM)}, nil
+	case broadAttempt:
+		// Every one of the best rows reaches the cutoff of any sample.
+		cutoff, err := queryCutoff(db, request, attempt, newSampleBounds(request))
 		if err != nil {
 			return scanBounds{}, err
 		}

@@ -46,7 +46,7 @@ func listCriteria(request request) []criterion {
 		addCriterion(api.UnmetKindPriceTooLow, gorm.Expr("price_level < ?", *request.MinPriceLevel))
 	}
 	if request.OpenAt == nil {
-		addCriterion(api.UnmetKindClosedNow, gorm.Expr("NOT ?", matchOpenNow(request.now)))
+		addCriterion(api.UnmetKindClosedNow, gorm.Expr("NOT ?", matchOpenNow(request.localMinute)))
 	}
 	return criteria
 }

@@ -2,6 +2,7 @@ package places
 
 import (
 	"math"
+	"strconv"
 	"strings"
 
 	"github.com/jackc/pgx/v5/pgtype"
@@ -43,6 +44,12 @@ func bindFloat(value float64) clause.Expr {
 	return gorm.Expr("?::float8", value)
 }
 
+// inlineInteger writes a constant into the statement. A generic plan assumes that a LIMIT with a
+// bound parameter keeps a tenth of the rows.
+func inlineInteger(value int) clause.Expr {
+	return gorm.Expr(strconv.Itoa(value))
+}
+
 func matchAnySearchTerm(terms []string) clause.Expr {
 	return gorm.Expr("search_terms && ?", bindTexts(terms))
 }
@@ -68,7 +75,7 @@ func bindTexts[Text ~string](texts []Text) pgtype.Array[string] {
 func buildDistanceM(origin geo.Point) clause.Expr {
 	lat, lng := roundCoordinate(origin.Lat), roundCoordinate(origin.Lng)
 	return gorm.Expr(
-		`? * asin(sqrt(sin(radians(lat - ?) / 2) ^ 2 + ? * cos(radians(lat)) * sin(radians(lng - ?) / 2) ^ 2))`,
+		`? * asin(sqrt(least(sin(radians(lat - ?) / 2) ^ 2 + ? * cos(radians(lat)) * sin(radians(lng - ?) / 2) ^ 2, 1)))`,
 		bindFloat(2*geo.EarthRadiusM), lat, bindFloat(math.Cos(lat*math.Pi/180)), lng,
 	)
 }
@@ -85,6 +92,12 @@ func matchCoveringCells(center geo.Point, radiusM float64) clause.Expr {
 	return gorm.Expr("cell_ids && ?", bindArray(geo.ListCoveringCellIDs(center, radiusM)))
 }
 
-func matchCircle(center geo.Point, radiusM float64) clause.Expr {
-	return matchAll(matchCoveringCells(center, radiusM), gorm.Expr("? <= ?", buildDistanceM(center), radiusM))
+// matchCoarseCells selects a larger superset with fewer index lookups, which is faster beside a
+// condition that few places meet.
+func matchCoarseCells(center geo.Point, radiusM float64) clause.Expr {
+	return gorm.Expr("cell_ids && ?", bindArray(geo.ListCoarseCellIDs(center, radiusM)))
+}
+
+func matchMaxDistance(center geo.Point, radiusM float64) clause.Expr {
+	return gorm.Expr("? <= ?", buildDistanceM(center), radiusM)
 }

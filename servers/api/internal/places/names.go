@@ -41,12 +41,13 @@ func buildNameTerms(name string) []string {
 // pizza", matches a whole name only.
 func buildNameAttempt(text string, subject interpreter.Subject) attempt {
 	if len(subject.UnknownWords) == 0 {
-		return attempt{condition: matchWholeNames(text)}
+		return attempt{kind: nameAttempt, condition: matchWholeNames(text)}
 	}
 	sameNameTerms := append(listSameNameTerms(subject.NameText), buildWholeNameTerm(text))
 	firstWordTerm := firstWordMarker + taxonomy.BuildNameKey(subject.NameText)
 	hasCategories := matchAll(matchRequirements(listPrimaryRequirements(subject.Requirements))...)
 	return attempt{
+		kind: nameAttempt,
 		condition: matchAny(
 			matchAnyNameTerm(append([]string{firstWordTerm}, sameNameTerms...)...),
 			matchAll(matchAllSearchTerms(subject.UnknownWords), hasCategories),

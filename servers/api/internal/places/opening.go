@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"saybite/internal/api"
-	"saybite/internal/geo"
 	"saybite/internal/hours"
 )
 
@@ -26,37 +25,36 @@ var (
 func listHoursConditions(request request) []clause.Expr {
 	var conditions []clause.Expr
 	if getValue(request.OpenNow) {
-		conditions = append(conditions, matchOpenNow(request.now))
+		conditions = append(conditions, matchOpenNow(request.localMinute))
 	}
 	if getValue(request.OpenLate) {
-		conditions = append(conditions, matchOpenLate(getValue(request.OpenAt), request.now))
+		conditions = append(conditions, matchOpenLate(getValue(request.OpenAt), request.localMinute))
 	}
 	if request.OpenAt != nil {
-		conditions = append(conditions, matchOpenAt(*request.OpenAt, request.now))
+		conditions = append(conditions, matchOpenAt(*request.OpenAt, request.localMinute))
 	}
 	return conditions
 }
 
-func matchOpenNow(now time.Time) clause.Expr {
-	return gorm.Expr("open_minutes @> ?", buildLocalMinute(now))
+func matchOpenNow(localMinute clause.Expr) clause.Expr {
+	return gorm.Expr("open_minutes @> ?", localMinute)
 }
 
 // matchOpenLate applies to the day of openAt, or else to tonight.
-func matchOpenLate(openAt api.OpenAt, now time.Time) clause.Expr {
+func matchOpenLate(openAt api.OpenAt, localMinute clause.Expr) clause.Expr {
 	switch day, _, hasTime := parseOpenAt(openAt); {
 	case day == "" || day == "today":
-		return gorm.Expr("open_late_minutes @> ?", buildLocalMinute(now))
+		return gorm.Expr("open_late_minutes @> ?", localMinute)
 	case hasTime:
 		return matchAll() // The time of openAt is the more exact request.
 	default:
-		return gorm.Expr("open_late_minutes @> ? * 1440 + ?", buildWeekdayIndex(day, buildLocalMinute(now)), noonMinute)
+		return gorm.Expr("open_late_minutes @> ? * 1440 + ?", buildWeekdayIndex(day, localMinute), noonMinute)
 	}
 }
 
 // matchOpenAt resolves a relative day in each place's own time zone.
-func matchOpenAt(openAt api.OpenAt, now time.Time) clause.Expr {
+func matchOpenAt(openAt api.OpenAt, localMinute clause.Expr) clause.Expr {
 	day, minuteOfDay, hasTime := parseOpenAt(openAt)
-	localMinute := buildLocalMinute(now)
 	switch {
 	case day == "":
 		minutesAhead := gorm.Expr("(? + 1440 - ? % 1440) % 1440", minuteOfDay, localMinute)
@@ -91,31 +89,4 @@ func buildWeekdayIndex(day string, localMinute clause.Expr) clause.Expr {
 	default:
 		return gorm.Expr("?::integer", slices.Index(weekdayNames, day))
 	}
-}
-
-// buildLocalMinute returns the minute of the week at a place. Converting a time zone is costly, so
-// the places in the zone of the statement's expected_clock share one conversion.
-func buildLocalMinute(now time.Time) clause.Expr {
-	return gorm.Expr(
-		"CASE WHEN time_zone = (SELECT time_zone FROM expected_clock) THEN (SELECT local_minute FROM expected_clock) ELSE ? END",
-		convertToLocalMinute(now),
-	)
-}
-
-// selectExpectedClock reads the time zone of a place that is probably near origin. A wrong zone
-// makes a search slower and does not change its result.
-func selectExpectedClock(origin geo.Point, now time.Time) clause.Expr {
-	return gorm.Expr(
-		"SELECT time_zone, ? AS local_minute FROM places WHERE spatial_key >= ? ORDER BY spatial_key LIMIT 1",
-		convertToLocalMinute(now), geo.ComputeSpatialKey(origin),
-	)
-}
-
-// convertToLocalMinute is hours.GetMinuteOfWeek in SQL.
-func convertToLocalMinute(now time.Time) clause.Expr {
-	// 0001-01-01 is a Monday.
-	return gorm.Expr(
-		"(floor(date_part('epoch', (?::timestamptz AT TIME ZONE time_zone) - '0001-01-01') / 60)::bigint % 10080)::integer",
-		now.Truncate(time.Minute),
-	)
 }

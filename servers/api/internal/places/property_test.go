@@ -19,6 +19,9 @@ import (
 	"saybite/internal/testdb"
 )
 
+// fixtureCount is high enough for a search without a subject to sample the area first.
+const fixtureCount = 1000
+
 // typesByText lists the generated types that each generated text matches.
 var typesByText = map[string][]string{
 	"food":     {"ramen", "japanese", "burrito", "mexican"},
@@ -34,6 +37,8 @@ func TestSearchEqualsBruteForce(t *testing.T) {
 		"pole":            {Lat: 89.9, Lng: 40},
 	}
 	db := testdb.CreateDatabase(t)
+	// One repository serves every request, so that its cached time zones are both right and wrong.
+	repository := places.NewRepository(db)
 	for name, center := range centersByName {
 		t.Run(name, func(t *testing.T) {
 			random := rand.New(rand.NewPCG(5, 6))
@@ -42,19 +47,21 @@ func TestSearchEqualsBruteForce(t *testing.T) {
 
 			for index := range 100 {
 				request := generateParams(random, center)
-				require.Equal(t, searchByBruteForce(t, fixtures, request), listNames(searchPlaces(t, db, request)), "request %d for %q", index, *request.Text)
+				results, err := repository.SearchPlaces(t.Context(), request)
+				require.NoError(t, err)
+				require.Equal(t, searchByBruteForce(t, fixtures, request), listNames(results), "request %d for %q", index, *request.Text)
 			}
 		})
 	}
 }
 
-func pickValue[T any](random *rand.Rand, values ...T) T {
+func selectValue[T any](random *rand.Rand, values ...T) T {
 	return values[random.IntN(len(values))]
 }
 
 // generatePoint is densest at center, like the restaurants of a city.
 func generatePoint(random *rand.Rand, center geo.Point) geo.Point {
-	spread := pickValue(random, 0.01, 0.05, 0.19)
+	spread := selectValue(random, 0.01, 0.05, 0.19)
 	lngSpread := spread / math.Cos(center.Lat*math.Pi/180)
 	return geo.Point{
 		Lat: center.Lat + spread*(random.Float64()-0.5),
@@ -64,19 +71,19 @@ func generatePoint(random *rand.Rand, center geo.Point) geo.Point {
 
 func generatePlaces(t *testing.T, random *rand.Rand, center geo.Point) []places.Place {
 	schedules := []hours.Schedule{nil, parseHours(t, "24/7"), parseHours(t, "Mo-Fr 08:00-15:00"), parseHours(t, "We-Su 17:00-02:00")}
-	fixtures := make([]places.Place, 600)
+	fixtures := make([]places.Place, fixtureCount)
 	for index := range fixtures {
 		point := generatePoint(random, center)
 		fixtures[index] = places.Place{
 			Name:       fmt.Sprintf("Fixture %d", index),
 			Lat:        point.Lat,
 			Lng:        point.Lng,
-			Types:      []string{pickValue(random, "ramen", "japanese", "burrito", "mexican", "bar")},
-			Rating:     pickValue(random, nil, new(1+4*random.Float64()), new(4+random.Float64())),
-			PriceLevel: pickValue(random, nil, new(1), new(2), new(4)),
-			Hours:      pickValue(random, schedules...),
-			TimeZone:   pickValue(random, defaultTimeZone, "Asia/Kathmandu"),
-			Amenities:  pickValue(random, nil, []api.Amenity{api.AmenityWifi}),
+			Types:      []string{selectValue(random, "ramen", "japanese", "burrito", "mexican", "bar")},
+			Rating:     selectValue(random, nil, new(1+4*random.Float64()), new(4+random.Float64())),
+			PriceLevel: selectValue(random, nil, new(1), new(2), new(4)),
+			Hours:      selectValue(random, schedules...),
+			TimeZone:   selectValue(random, defaultTimeZone, "Asia/Kathmandu"),
+			Amenities:  selectValue(random, nil, []api.Amenity{api.AmenityWifi}),
 		}
 	}
 	return fixtures
@@ -87,12 +94,12 @@ func generateParams(random *rand.Rand, center geo.Point) params {
 	return params{
 		Lat:            point.Lat,
 		Lng:            point.Lng,
-		RadiusKm:       pickValue(random, 0.5, 5, 25, 50),
-		Text:           new(pickValue(random, "food", "food", "japanese", "ramen", "burrito")),
-		OpenNow:        new(pickValue(random, false, true)),
-		MaxPriceLevel:  pickValue(random, nil, nil, new(2)),
-		Amenities:      pickValue(random, nil, nil, []api.Amenity{api.AmenityWifi}),
-		SortBy:         new(pickValue(random, api.SortByScore, api.SortByScore, api.SortByDistance)),
+		RadiusKm:       selectValue(random, 0.5, 5, 25, 50),
+		Text:           new(selectValue(random, "food", "food", "japanese", "ramen", "burrito")),
+		OpenNow:        new(selectValue(random, false, true)),
+		MaxPriceLevel:  selectValue(random, nil, nil, new(2)),
+		Amenities:      selectValue(random, nil, nil, []api.Amenity{api.AmenityWifi}),
+		SortBy:         new(selectValue(random, api.SortByScore, api.SortByScore, api.SortByDistance)),
 		EvaluationTime: getInstant(time.Sunday, 0, random.IntN(52*hours.MinutesPerWeek)),
 	}
 }

@@ -11,8 +11,7 @@ const maxRowCount = 30
 // rankingClause ranks narrow rows, which sort faster than whole ones. OFFSET 0 keeps PostgreSQL
 // from computing a column of matches once for each of its uses.
 const rankingClause = `
-WITH expected_clock AS (@expectedClock),
-matches AS (
+WITH matches AS (
 	SELECT ctid, @isPreferred AS is_preferred, @unmetBits AS unmet_bits, @baseScore AS base_score, @distanceM AS distance_m
 	FROM places
 	WHERE @isMatch
@@ -30,7 +29,7 @@ const bestRowsStatement = rankingClause + `
 SELECT id, name, address, lat, lng, rating, review_count, price_level, types, dietary, amenities,
 	time_zone, schedule, phone, website, attribution, is_preferred, unmet_bits
 FROM best JOIN places ON places.ctid = best.ctid
-ORDER BY is_preferred DESC, unmet_count, score DESC, distance_m, id`
+ORDER BY is_preferred DESC, unmet_count, score DESC, distance_m`
 
 const cutoffStatement = rankingClause + `
 SELECT min(score), max(distance_m) FROM best WHERE unmet_count = 0 HAVING count(*) = @maxRowCount`
@@ -69,15 +68,14 @@ func queryCutoff(db *gorm.DB, request request, attempt attempt, bounds scanBound
 // bindRanking returns the named parameters of rankingClause.
 func bindRanking(request request, attempt attempt, bounds scanBounds) map[string]any {
 	return map[string]any{
-		"expectedClock": selectExpectedClock(request.origin, request.now),
-		"isPreferred":   matchAny(attempt.preferredConditions...),
-		"unmetBits":     buildUnmetBits(listCriteria(request)),
-		"baseScore":     buildBaseScore(request),
-		"distanceM":     buildDistanceM(request.origin),
-		"isMatch":       matchAll(bounds.indexCondition, attempt.condition, matchHardFilters(request)),
-		"score":         buildScore(request),
-		"radiusM":       bounds.radiusM,
-		"maxRowCount":   maxRowCount,
+		"isPreferred": matchAny(attempt.preferredConditions...),
+		"unmetBits":   buildUnmetBits(listCriteria(request)),
+		"baseScore":   buildBaseScore(request, attempt),
+		"distanceM":   buildDistanceM(request.origin),
+		"isMatch":     matchAll(bounds.indexCondition, attempt.condition, matchHardFilters(request)),
+		"score":       buildScore(request),
+		"radiusM":     bounds.radiusM,
+		"maxRowCount": inlineInteger(maxRowCount),
 	}
 }
 

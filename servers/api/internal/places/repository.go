@@ -12,7 +12,8 @@ import (
 
 // Repository searches the places table.
 type Repository struct {
-	db *gorm.DB
+	db        *gorm.DB
+	timeZones timeZoneCache
 }
 
 // NewRepository returns a Repository that reads from db.
@@ -23,20 +24,21 @@ func NewRepository(db *gorm.DB) *Repository {
 // SearchPlaces returns up to 30 matches, ordered by unmet criteria, then score, then distance.
 // params must be valid under openapi.yaml.
 func (r *Repository) SearchPlaces(ctx context.Context, params api.SearchPlacesParams) ([]api.Place, error) {
-	request := newRequest(params)
+	request := newRequest(params, &r.timeZones)
 	rows, err := findRows(r.db.WithContext(ctx), request)
 	if err != nil {
 		return nil, fmt.Errorf("search places: %w", err)
 	}
-	return convertRows(rows, request)
+	return convertRows(rows, request, &r.timeZones)
 }
 
 // HasPlacesNear reports whether any place lies within radiusM of center.
 func (r *Repository) HasPlacesNear(ctx context.Context, center geo.Point, radiusM float64) (bool, error) {
 	// MATERIALIZED keeps the planner from scanning the table in the hope of an early match.
 	const statement = `WITH nearby AS MATERIALIZED (SELECT FROM places WHERE ?) SELECT EXISTS (SELECT FROM nearby)`
+	isNearby := matchAll(matchCoveringCells(center, radiusM), matchMaxDistance(center, radiusM))
 	var hasPlaces bool
-	if err := r.db.WithContext(ctx).Raw(statement, matchCircle(center, radiusM)).Scan(&hasPlaces).Error; err != nil {
+	if err := r.db.WithContext(ctx).Raw(statement, isNearby).Scan(&hasPlaces).Error; err != nil {
 		return false, fmt.Errorf("find places near a position: %w", err)
 	}
 	return hasPlaces, nil
@@ -56,13 +58,10 @@ func findRows(db *gorm.DB, request request) ([]resultRow, error) {
 	if err != nil || len(names) == 0 {
 		return nil, err
 	}
-	return runAttempt(db, request, attempt{condition: matchWholeNames(names...)})
+	return runAttempt(db, request, attempt{kind: nameAttempt, condition: matchWholeNames(names...)})
 }
 
 func runAttempt(db *gorm.DB, request request, attempt attempt) ([]resultRow, error) {
-	if !attempt.isBroad {
-		return queryBestRows(db, request, attempt, newCircleBounds(request, request.radiusM))
-	}
 	bounds, err := findScanBounds(db, request, attempt)
 	if err != nil {
 		return nil, err

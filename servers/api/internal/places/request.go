@@ -4,6 +4,8 @@ import (
 	"slices"
 	"time"
 
+	"gorm.io/gorm/clause"
+
 	"saybite/internal/api"
 	"saybite/internal/geo"
 	"saybite/internal/interpreter"
@@ -17,21 +19,25 @@ type request struct {
 	origin  geo.Point
 	radiusM float64
 	now     time.Time
-	text    string
-	subject interpreter.Subject
+	// localMinute is now as a minute of the week at a place.
+	localMinute clause.Expr
+	text        string
+	subject     interpreter.Subject
 }
 
-func newRequest(params api.SearchPlacesParams) request {
+func newRequest(params api.SearchPlacesParams, timeZones *timeZoneCache) request {
 	now := time.Now()
 	if params.EvaluationTime != nil {
 		now = *params.EvaluationTime
 	}
+	origin := geo.Point{Lat: params.Lat, Lng: params.Lng}
 	text := getValue(params.Text)
 	return request{
 		SearchPlacesParams: params,
-		origin:             geo.Point{Lat: params.Lat, Lng: params.Lng},
+		origin:             origin,
 		radiusM:            params.RadiusKm * metersPerKm,
 		now:                now,
+		localMinute:        buildLocalMinute(now, timeZones.getExpectedLocation(origin)),
 		text:               text,
 		subject:            interpreter.ExtractSubject(text),
 	}

@@ -1,14 +1,10 @@
 package places
 
 import (
-	"fmt"
-	"sync"
-	"time"
-	_ "time/tzdata" // A minimal container image has no time zone database.
-
 	"github.com/lib/pq"
 
 	"saybite/internal/api"
+	"saybite/internal/geo"
 )
 
 // resultRow is one row of bestRowsStatement. Its unexported fields are decoded into the api.Place.
@@ -22,16 +18,16 @@ type resultRow struct {
 	unmetBits   int
 }
 
-// locationsByName caches time.LoadLocation, which reads a file on each call.
-var locationsByName sync.Map
-
-func convertRows(rows []resultRow, request request) ([]api.Place, error) {
+func convertRows(rows []resultRow, request request, timeZones *timeZoneCache) ([]api.Place, error) {
 	criteria := listCriteria(request)
 	results := make([]api.Place, len(rows))
 	for index, row := range rows {
-		location, err := loadLocation(*row.TimeZone)
+		location, err := timeZones.loadLocation(*row.TimeZone)
 		if err != nil {
 			return nil, err
+		}
+		if index == 0 {
+			timeZones.setExpectedLocation(geo.Point{Lat: row.Lat, Lng: row.Lng}, location)
 		}
 		schedule := decodeSchedule(row.schedule)
 		status := schedule.GetStatus(request.now, location)
@@ -49,16 +45,4 @@ func convertRows(rows []resultRow, request request) ([]api.Place, error) {
 		results[index] = place
 	}
 	return results, nil
-}
-
-func loadLocation(name string) (*time.Location, error) {
-	if location, isCached := locationsByName.Load(name); isCached {
-		return location.(*time.Location), nil
-	}
-	location, err := time.LoadLocation(name)
-	if err != nil {
-		return nil, fmt.Errorf("load the time_zone of a place: %w", err)
-	}
-	locationsByName.Store(name, location)
-	return location, nil
 }

@@ -22,11 +22,11 @@ const (
 )
 
 // buildBaseScore returns the score of a place without its proximity term.
-func buildBaseScore(request request) clause.Expr {
+func buildBaseScore(request request, attempt attempt) clause.Expr {
 	return buildSum(
-		gorm.Expr("? * ?", bindFloat(relevanceWeight), buildRelevance(request.subject.Requirements)),
+		buildRelevanceScore(request.subject.Requirements, attempt),
 		gorm.Expr("? * coalesce(rating, ?)", bindFloat(ratingWeight/maxRating), bindFloat(defaultRating)),
-		gorm.Expr("? * ?", bindFloat(priceFitWeight), buildPriceFit(request.MaxPriceLevel)),
+		buildPriceScore(request.MaxPriceLevel),
 	)
 }
 
@@ -38,24 +38,33 @@ func buildScore(request request) clause.Expr {
 	return gorm.Expr("base_score + ? * (1 - distance_m / ?)", bindFloat(proximityWeight), request.radiusM)
 }
 
-// buildRelevance is the relevance of the built-in parser in SQL.
-func buildRelevance(requirements []interpreter.Requirement) clause.Expr {
+// buildRelevanceScore is the weighted relevance of the built-in parser in SQL.
+func buildRelevanceScore(requirements []interpreter.Requirement, attempt attempt) clause.Expr {
 	if len(requirements) == 0 {
-		return gorm.Expr("1")
+		return bindFloat(relevanceWeight)
 	}
-	relevances := make([]clause.Expr, len(requirements))
+	weight := relevanceWeight / float64(len(requirements))
+	directScore, relatedScore := bindFloat(weight), bindFloat(weight*interpreter.RelatedRelevance)
+	scores := make([]clause.Expr, len(requirements))
 	for index, requirement := range requirements {
-		relevances[index] = gorm.Expr(
-			"CASE WHEN ? THEN 1 WHEN ? THEN ? ELSE 0 END",
-			matchAnySearchTerm(requirement.DirectTerms), matchAnySearchTerm(requirement.RelatedTerms), bindFloat(interpreter.RelatedRelevance),
-		)
+		isDirect, isRelated := matchAnySearchTerm(requirement.DirectTerms), matchAnySearchTerm(requirement.RelatedTerms)
+		// Comparing arrays is the costliest step for a row, so this omits the comparisons that the
+		// attempt's condition implies.
+		switch {
+		case attempt.kind != categoryAttempt:
+			scores[index] = gorm.Expr("CASE WHEN ? THEN ? WHEN ? THEN ? ELSE 0 END", isDirect, directScore, isRelated, relatedScore)
+		case len(requirement.RelatedTerms) > 0:
+			scores[index] = gorm.Expr("CASE WHEN ? THEN ? ELSE ? END", isDirect, directScore, relatedScore)
+		default:
+			scores[index] = directScore
+		}
 	}
-	return gorm.Expr("(? / ?)", buildSum(relevances...), bindFloat(float64(len(requirements))))
+	return buildSum(scores...)
 }
 
-func buildPriceFit(maxPriceLevel *int) clause.Expr {
+func buildPriceScore(maxPriceLevel *int) clause.Expr {
 	if maxPriceLevel == nil {
-		return gorm.Expr("1")
+		return bindFloat(priceFitWeight)
 	}
-	return gorm.Expr("CASE WHEN price_level <= ? THEN 1 ELSE ? END", *maxPriceLevel, bindFloat(poorPriceFit))
+	return gorm.Expr("CASE WHEN price_level <= ? THEN ? ELSE ? END", *maxPriceLevel, bindFloat(priceFitWeight), bindFloat(priceFitWeight*poorPriceFit))
 }

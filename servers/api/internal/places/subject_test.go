@@ -148,6 +148,7 @@ func TestMisspelledNames(t *testing.T) {
 		newPlace("Casa Veracruz", "mexican"),
 		newPlace("Casa Verocruz", "mexican"),
 		newPlace("Noka", "japanese"),
+		newPlace("Salaka Cafe", "cafe"),
 	}, []textCase{
 		{"wrong letter", "kalamoki's", []string{"Kalamaki's"}},
 		{"missing letter", "kalmakis", []string{"Kalamaki's"}},
@@ -162,6 +163,9 @@ func TestMisspelledNames(t *testing.T) {
 		{"no two edits in a name of medium length", "kalumoki", nil},
 		{"no edit in a short name", "noku", nil},
 		{"no edit in a name that sounds short", "nockey", nil},
+		{"short first word that sounds alike", "salacka", []string{"Salaka Cafe"}},
+		{"no edit in a short first word alone", "salaki", nil},
+		{"edit in a short first word before the rest of the name", "salaki's cafe", []string{"Salaka Cafe"}},
 		{"no edit of the initial", "balamakis", nil},
 	})
 }

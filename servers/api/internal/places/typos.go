@@ -16,6 +16,8 @@ const (
 	minLengthForOneEdit  = 6
 	minLengthForTwoEdits = 10
 	tooManyEdits         = 3
+	// A first word alone is weak evidence: "durian" is a food, not a misspelling of "Dorian Cafe".
+	minLengthForFirstWordEdit = 8
 	// typoKeyLength is the number of leading letters that the typo terms are built from.
 	typoKeyLength = 5
 )
@@ -29,8 +31,10 @@ var soundAlikeReplacer = strings.NewReplacer(
 func findSimilarNames(db *gorm.DB, request request) ([]string, error) {
 	textKey := taxonomy.BuildNameKey(request.subject.NameText)
 	trimmedKey := taxonomy.BuildNameKey(trimTrailingCategories(request.subject))
-	typoTerms := slices.Concat(buildTypoTerms(textKey), buildTypoTerms(trimmedKey))
-	isCandidate := matchAll(matchAnyNameTerm(typoTerms...), matchCircle(request.origin, request.radiusM))
+	typoTerms := taxonomy.AppendUnique(buildTypoTerms(textKey), buildTypoTerms(trimmedKey)...)
+	isCandidate := matchAll(
+		matchAnyNameTerm(typoTerms...), matchCoarseCells(request.origin, request.radiusM), matchMaxDistance(request.origin, request.radiusM),
+	)
 	candidates, err := scanRows(db.Raw("SELECT DISTINCT name FROM places WHERE ?", isCandidate), func(name *string) []any {
 		return []any{name}
 	})
@@ -54,12 +58,16 @@ func findSimilarNames(db *gorm.DB, request request) ([]string, error) {
 
 // countPrefixEdits returns the lowest countEdits between textKey and any leading words of name.
 func countPrefixEdits(textKey, name string) int {
-	editCount, prefixKey := tooManyEdits, ""
-	for _, word := range taxonomy.SplitNameWords(name) {
+	lowestEditCount, prefixKey := tooManyEdits, ""
+	words := taxonomy.SplitNameWords(name)
+	for index, word := range words {
 		prefixKey += word
-		editCount = min(editCount, countEdits(textKey, prefixKey))
+		isShortFirstWord := index == 0 && len(words) > 1 && utf8.RuneCountInString(word) < minLengthForFirstWordEdit
+		if editCount := countEdits(textKey, prefixKey); editCount == 0 || !isShortFirstWord {
+			lowestEditCount = min(lowestEditCount, editCount)
+		}
 	}
-	return editCount
+	return lowestEditCount
 }
 
 // countEdits compares the keys as they are spelled and as they sound.
