@@ -30,8 +30,8 @@ func (f *feature) Point() orb.Point {
 	return orb.Point{f.position.Lng, f.position.Lat}
 }
 
-// extractMentions returns one location for each name in the addresses and landmarks of a tile.
-func extractMentions(restaurants []*formats.Record, landmarks []formats.Landmark) []location {
+// extractSpellings returns one location for each spelling of a name in the addresses and landmarks of a tile.
+func extractSpellings(restaurants []*formats.Record, landmarks []formats.Landmark) []location {
 	features := make([]*feature, 0, len(restaurants)+len(landmarks))
 	for _, restaurant := range restaurants {
 		features = append(features, newFeature(geo.Point{Lat: restaurant.Lat, Lng: restaurant.Lng}, restaurant.Address, nil))
@@ -46,15 +46,15 @@ func extractMentions(restaurants []*formats.Record, landmarks []formats.Landmark
 	inferStates(features)
 	inferCities(features)
 
-	var mentions []location
+	spellings := newLocationMerger(isIdentical)
 	for _, feature := range features {
-		if feature.landmark == nil {
-			mentions = append(mentions, feature.listAddressMentions()...)
-		} else {
-			mentions = append(mentions, feature.listLandmarkMentions()...)
+		for _, mention := range feature.listMentions() {
+			if mention.NameKey != "" {
+				spellings.addMention(mention)
+			}
 		}
 	}
-	return slices.DeleteFunc(mentions, func(mention location) bool { return mention.NameKey == "" })
+	return spellings.locations
 }
 
 func newFeature(position geo.Point, address formats.Address, landmark *formats.Landmark) *feature {
@@ -114,6 +114,13 @@ func pairWithNearest(features []*feature, isSource func(*feature) bool, visit fu
 			visit(target, source)
 		}
 	}
+}
+
+func (f *feature) listMentions() []location {
+	if f.landmark != nil {
+		return f.listLandmarkMentions()
+	}
+	return f.listAddressMentions()
 }
 
 func (f *feature) listAddressMentions() []location {

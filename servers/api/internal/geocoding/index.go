@@ -54,7 +54,7 @@ func StartIndexUpdate(tx bulk.Transaction, tileIDs []int32) (*IndexUpdate, error
 // AddTile adds the locations of one tile. Every Country must be a result of ResolveCountry.
 func (b *IndexBatch) AddTile(tileID int32, restaurants []*formats.Record, landmarks []formats.Landmark) {
 	var localMentions []location
-	for _, mention := range mergeLocations(extractMentions(restaurants, landmarks), isIdentical) {
+	for _, mention := range extractSpellings(restaurants, landmarks) {
 		mention.TileID = tileID
 		if mention.Kind == kindCity {
 			b.cityFragments = append(b.cityFragments, mention)
@@ -62,7 +62,7 @@ func (b *IndexBatch) AddTile(tileID int32, restaurants []*formats.Record, landma
 			localMentions = append(localMentions, mention)
 		}
 	}
-	b.locations = append(b.locations, mergeLocations(localMentions, isCompatible)...)
+	b.locations = append(b.locations, mergeSpellings(localMentions)...)
 }
 
 // WriteBatch writes the locations of batch.
@@ -99,7 +99,7 @@ func (u *IndexUpdate) rebuildCities(nameKeys pq.StringArray) error {
 	if err := u.tx.Raw(query, nameKeys).Scan(&fragments).Error; err != nil {
 		return err
 	}
-	return u.copyLocations(mergeLocations(fragments, isCompatible))
+	return u.copyLocations(mergeSpellings(fragments))
 }
 
 func (u *IndexUpdate) copyLocations(locations []location) error {

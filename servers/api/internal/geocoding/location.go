@@ -106,26 +106,37 @@ func removeEmpty(values []string) []string {
 	return slices.DeleteFunc(values, func(value string) bool { return value == "" })
 }
 
-// mergeLocations adds each mention to the largest location of its kind and name that canMerge
-// accepts. The larger one keeps its spelling and its areas. It reorders mentions.
-func mergeLocations(mentions []location, canMerge func(target, mention location) bool) []location {
-	slices.SortStableFunc(mentions, func(a, b location) int { return cmp.Compare(b.estimateSize(), a.estimateSize()) })
-	var merged []location
-	indexesByNameKey := map[string][]int{}
-	for _, mention := range mentions {
-		indexes := indexesByNameKey[mention.NameKey]
-		match := slices.IndexFunc(indexes, func(index int) bool {
-			target := merged[index]
-			return target.Kind == mention.Kind && canMerge(target, mention) && target.isNear(mention)
-		})
-		if match >= 0 {
-			merged[indexes[match]].addMention(mention)
-			continue
+// locationMerger adds each mention to the first location of its kind and name that canMerge accepts.
+type locationMerger struct {
+	canMerge         func(target, mention location) bool
+	locations        []location
+	indexesByNameKey map[string][]int
+}
+
+func newLocationMerger(canMerge func(target, mention location) bool) *locationMerger {
+	return &locationMerger{canMerge: canMerge, indexesByNameKey: map[string][]int{}}
+}
+
+func (m *locationMerger) addMention(mention location) {
+	indexes := m.indexesByNameKey[mention.NameKey]
+	for _, index := range indexes {
+		if target := &m.locations[index]; target.Kind == mention.Kind && m.canMerge(*target, mention) && target.isNear(mention) {
+			target.addMention(mention)
+			return
 		}
-		indexesByNameKey[mention.NameKey] = append(indexes, len(merged))
-		merged = append(merged, mention)
 	}
-	return merged
+	m.indexesByNameKey[mention.NameKey] = append(indexes, len(m.locations))
+	m.locations = append(m.locations, mention)
+}
+
+// mergeSpellings joins compatible spellings. The largest keeps its name and its areas. It reorders spellings.
+func mergeSpellings(spellings []location) []location {
+	slices.SortStableFunc(spellings, func(a, b location) int { return cmp.Compare(b.estimateSize(), a.estimateSize()) })
+	merger := newLocationMerger(isCompatible)
+	for _, spelling := range spellings {
+		merger.addMention(spelling)
+	}
+	return merger.locations
 }
 
 func (l *location) addMention(mention location) {

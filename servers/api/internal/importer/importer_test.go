@@ -1,6 +1,7 @@
 package importer
 
 import (
+	"fmt"
 	"slices"
 	"strings"
 	"testing"
@@ -149,6 +150,19 @@ func TestReimportWritesPlacesInSpatialOrder(t *testing.T) {
 	const query = "SELECT correlation FROM pg_stats WHERE tablename = 'places' AND attname = 'spatial_key'"
 	require.NoError(t, importer.db.Raw(query).Scan(&correlation).Error)
 	assert.Greater(t, correlation, 0.95)
+}
+
+func TestOversizedTileAndItsNeighborsAreAllImported(t *testing.T) {
+	var content strings.Builder
+	content.WriteString("name,lat,lng\nKumo,39,-76\nEmber,42,-72\n")
+	for index := range maxOverlappedCount + 1 {
+		fmt.Fprintf(&content, "Table %d,40.70,-74.05\n", index)
+	}
+	importer := createImporter(t)
+
+	importContent(t, importer, content.String(), Options{})
+
+	assert.Equal(t, maxOverlappedCount+3, len(listPlaceNames(t, importer)))
 }
 
 func TestFirstRealImportReplacesTheSample(t *testing.T) {

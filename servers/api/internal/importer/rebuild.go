@@ -15,6 +15,10 @@ import (
 	"saybite/internal/places"
 )
 
+// maxOverlappedCount is the size of the largest batch that stays in memory beside the next one.
+// A batch has whole tiles, so a dense city center exceeds batchSize.
+const maxOverlappedCount = 2 * batchSize
+
 // derivedBatch holds what the source records of one tileBatch give.
 type derivedBatch struct {
 	restaurants []restaurant
@@ -70,6 +74,12 @@ func deriveBatches(tx bulk.Transaction, tileIDs []int32, write func(derivedBatch
 	}
 	var latest derivedBatch
 	for _, batch := range batches {
+		if len(latest.restaurants) > maxOverlappedCount {
+			if err := write(latest); err != nil {
+				return err
+			}
+			latest = derivedBatch{}
+		}
 		rows, err := readSourceRows(tx, batch)
 		if err != nil {
 			return err
