@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Sheet } from '../../components/base/Sheet';
 import { createMarkers } from '../../components/map/markers';
 import { ResultSummary } from '../../components/place/ResultSummary';
@@ -16,6 +17,9 @@ import { MapHeader } from './MapHeader';
 import { MapStatus } from './MapStatus';
 import { MapUnavailable } from './MapUnavailable';
 import { useTileStatus } from './useTileStatus';
+
+/** With less of the map above an open sheet, the controls would leave no room for the pins. */
+const MIN_HEIGHT_WITH_CONTROLS = 260;
 
 export function MapScreen() {
   const styles = useStyles();
@@ -39,7 +43,10 @@ export function MapScreen() {
   const [statusHeight, setStatusHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(dockInset);
   const footerHeight = selectedResult ? sheetHeight : dockInset;
-  const bottomInset = footerHeight + (hasStatus ? statusHeight : MIN_TOUCH_SIZE);
+  const visibleHeight = useSafeAreaFrame().height - headerHeight - footerHeight;
+  const hasControls = !hasStatus && (!selectedResult || visibleHeight >= MIN_HEIGHT_WITH_CONTROLS);
+  const controlsHeight = hasControls ? MIN_TOUCH_SIZE : 0;
+  const bottomInset = footerHeight + (hasStatus ? statusHeight : controlsHeight);
 
   useEffect(() => {
     refreshPosition();
@@ -70,7 +77,7 @@ export function MapScreen() {
         />
         <View style={styles.mapArea}>
           {!MapView && <MapUnavailable hasResults={results.length > 0} />}
-          {MapView && origin && !hasStatus && (
+          {MapView && origin && hasControls && (
             <MapControls {...selection} onRecenterPress={() => mapRef.current?.fitMarkers()} />
           )}
         </View>
