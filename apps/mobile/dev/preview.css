@@ -53,9 +53,14 @@ body * {
   }
 }
 
-.page-wide .phone {
+/* Covers the corners. Inside a rounded clip, Chromium draws blurred surfaces with square corners. */
+.page-wide .phone::after {
+  content: '';
+  position: absolute;
+  inset: 0;
   border-radius: 40px;
-  box-shadow: 0 16px 48px rgb(20 30 60 / 20%);
+  box-shadow: 0 0 0 40px #dde0e8;
+  pointer-events: none;
 }
 
 .blur {
