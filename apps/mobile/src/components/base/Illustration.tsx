@@ -13,9 +13,12 @@ interface IllustrationProps {
 }
 
 export const Illustration = memo(function IllustrationView({ source, size }: IllustrationProps) {
-  // Two copies of an illustration must not share the ids of their gradients.
   const idPrefix = useId();
-  const body = source.body.replace(/ id="|url\(#|href="#/g, `$&${idPrefix}`);
+  const body = source.body
+    // Two copies of an illustration must not share the ids of their gradients.
+    .replace(/ id="|url\(#/g, `$&${idPrefix}`)
+    // react-native-svg reads a gradient offset without a leading zero as 0.
+    .replaceAll('offset=".', 'offset="0.');
   return (
     <View aria-hidden>
       <SvgXml xml={`<svg viewBox="0 0 128 128">${body}</svg>`} width={size} height={size} />
