@@ -589,8 +589,11 @@ components:
 
     UnmetKind:
       type: string
-      description: '`amenity` is set for `amenity_unknown` only.'
+      description: >-
+        `amenity` is set for `amenity_unknown` only. `partial_match` marks a place that has only some
+        of the foods in `text`, which is returned when no place has them all.
       enum:
+        - partial_match
         - amenity_unknown
         - hours_unknown
         - rating_unknown

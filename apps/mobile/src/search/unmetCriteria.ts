@@ -5,6 +5,7 @@ import { capitalizeFirstLetter } from './text';
 type Scope = 'onePlace' | 'allPlaces';
 
 const CRITERION_TEXTS: Record<UnmetCriterion['kind'], Record<Scope, string>> = {
+  partial_match: { onePlace: 'Only a partial match', allPlaces: 'Only partial matches here' },
   amenity_unknown: { onePlace: 'not confirmed', allPlaces: 'not confirmed for any of these' },
   hours_unknown: { onePlace: 'Hours not confirmed', allPlaces: 'No opening hours here' },
   rating_unknown: { onePlace: 'Rating not confirmed', allPlaces: 'No ratings here' },

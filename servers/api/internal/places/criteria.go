@@ -16,12 +16,15 @@ type criterion struct {
 	isUnmet clause.Expr
 }
 
-func listCriteria(request request) []criterion {
+func listCriteria(request request, attempt attempt) []criterion {
 	var criteria []criterion
 	addCriterion := func(kind api.UnmetKind, isUnmet clause.Expr) {
 		criteria = append(criteria, criterion{api.UnmetCriterion{Kind: kind}, isUnmet})
 	}
 
+	if attempt.kind == partialAttempt {
+		addCriterion(api.UnmetKindPartialMatch, gorm.Expr("TRUE"))
+	}
 	for index, amenity := range request.Amenities {
 		if !slices.Contains(request.Amenities[:index], amenity) {
 			criteria = append(criteria, criterion{

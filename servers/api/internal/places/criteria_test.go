@@ -22,6 +22,10 @@ func TestUnmetCriteria(t *testing.T) {
 		expected criteria
 	}{
 		{"nothing requested and nothing known", places.Place{}, params{}, criteria{}},
+		{"every requested food", places.Place{Types: []string{"korean", "taco"}}, params{Text: new("korean tacos")}, criteria{}},
+		{"one of two requested foods", places.Place{Types: []string{"korean"}}, params{Text: new("korean tacos")}, criteria{{Kind: api.UnmetKindPartialMatch}}},
+		{"food without the requested venue type", places.Place{Types: []string{"sushi"}}, params{Text: new("sushi buffet")}, criteria{{Kind: api.UnmetKindPartialMatch}}},
+		{"one of two alternatives", places.Place{Types: []string{"korean"}}, params{Text: new("korean or tacos")}, criteria{}},
 		{"confirmed amenity", places.Place{Amenities: wifi}, params{Amenities: wifi}, criteria{}},
 		{
 			"unknown amenity", places.Place{Amenities: wifi}, params{Amenities: []api.Amenity{api.AmenityWifi, api.AmenityParking}},

@@ -41,35 +41,40 @@ type cutoff struct {
 }
 
 // queryBestRows returns the best rows of attempt within bounds.
-func queryBestRows(db *gorm.DB, request request, attempt attempt, bounds scanBounds) ([]resultRow, error) {
-	rows, err := scanRows(db.Raw(bestRowsStatement, bindRanking(request, attempt, bounds)), func(row *resultRow) []any {
+func queryBestRows(db *gorm.DB, request request, attempt attempt, bounds scanBounds) ([]*resultRow, error) {
+	criteria := listCriteria(request, attempt)
+	rows, err := scanRows(db.Raw(bestRowsStatement, bindRanking(request, attempt, criteria, bounds)), func(row *resultRow) []any {
 		return []any{
 			&row.PlaceID, &row.Name, &row.Address, &row.Lat, &row.Lng, &row.Rating, &row.ReviewCount, &row.PriceLevel, &row.types, &row.dietary, &row.amenities,
 			&row.TimeZone, &row.schedule, &row.Phone, &row.Website, &row.Attribution, &row.isPreferred, &row.unmetBits,
 		}
 	})
 	if len(rows) > 0 && rows[0].isPreferred {
-		rows = slices.DeleteFunc(rows, func(row resultRow) bool { return !row.isPreferred })
+		rows = slices.DeleteFunc(rows, func(row *resultRow) bool { return !row.isPreferred })
+	}
+	for index := range rows {
+		rows[index].UnmetCriteria = decodeUnmetBits(rows[index].unmetBits, criteria)
 	}
 	return rows, err
 }
 
 // queryCutoff returns nil when bounds hold fewer than maxRowCount rows without unmet criteria.
 func queryCutoff(db *gorm.DB, request request, attempt attempt, bounds scanBounds) (*cutoff, error) {
-	cutoffs, err := scanRows(db.Raw(cutoffStatement, bindRanking(request, attempt, bounds)), func(row *cutoff) []any {
+	parameters := bindRanking(request, attempt, listCriteria(request, attempt), bounds)
+	cutoffs, err := scanRows(db.Raw(cutoffStatement, parameters), func(row *cutoff) []any {
 		return []any{&row.score, &row.distanceM}
 	})
 	if err != nil || len(cutoffs) == 0 {
 		return nil, err
 	}
-	return &cutoffs[0], nil
+	return cutoffs[0], nil
 }
 
 // bindRanking returns the named parameters of rankingClause.
-func bindRanking(request request, attempt attempt, bounds scanBounds) map[string]any {
+func bindRanking(request request, attempt attempt, criteria []criterion, bounds scanBounds) map[string]any {
 	return map[string]any{
 		"isPreferred": matchAny(attempt.preferredConditions...),
-		"unmetBits":   buildUnmetBits(listCriteria(request)),
+		"unmetBits":   buildUnmetBits(criteria),
 		"baseScore":   buildBaseScore(request, attempt),
 		"distanceM":   buildDistanceM(request.origin),
 		"isMatch":     matchAll(bounds.indexCondition, attempt.condition, matchHardFilters(request)),
@@ -81,16 +86,16 @@ func bindRanking(request request, attempt attempt, bounds scanBounds) map[string
 
 // scanRows reads each row of query into the destinations from listFields. GORM's Scan costs more
 // than a typical search, because it uses reflection and also formats the statement with its values.
-func scanRows[Row any](query *gorm.DB, listFields func(*Row) []any) ([]Row, error) {
+func scanRows[Row any](query *gorm.DB, listFields func(*Row) []any) ([]*Row, error) {
 	cursor, err := query.Rows()
 	if err != nil {
 		return nil, err
 	}
 	defer cursor.Close()
-	var rows []Row
+	var rows []*Row
 	for cursor.Next() {
-		var row Row
-		if err := cursor.Scan(listFields(&row)...); err != nil {
+		row := new(Row)
+		if err := cursor.Scan(listFields(row)...); err != nil {
 			return nil, err
 		}
 		rows = append(rows, row)

@@ -45,7 +45,7 @@ func (r *Repository) HasPlacesNear(ctx context.Context, center geo.Point, radius
 }
 
 // findRows returns the rows of the first attempt that has any. Similar spellings are tried last.
-func findRows(db *gorm.DB, request request) ([]resultRow, error) {
+func findRows(db *gorm.DB, request request) ([]*resultRow, error) {
 	for _, attempt := range listAttempts(request) {
 		if rows, err := runAttempt(db, request, attempt); err != nil || len(rows) > 0 {
 			return rows, err
@@ -61,7 +61,7 @@ func findRows(db *gorm.DB, request request) ([]resultRow, error) {
 	return runAttempt(db, request, attempt{kind: nameAttempt, condition: matchWholeNames(names...)})
 }
 
-func runAttempt(db *gorm.DB, request request, attempt attempt) ([]resultRow, error) {
+func runAttempt(db *gorm.DB, request request, attempt attempt) ([]*resultRow, error) {
 	bounds, err := findScanBounds(db, request, attempt)
 	if err != nil {
 		return nil, err

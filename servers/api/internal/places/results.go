@@ -18,8 +18,7 @@ type resultRow struct {
 	unmetBits   int
 }
 
-func convertRows(rows []resultRow, request request, timeZones *timeZoneCache) ([]api.Place, error) {
-	criteria := listCriteria(request)
+func convertRows(rows []*resultRow, request request, timeZones *timeZoneCache) ([]api.Place, error) {
 	results := make([]api.Place, len(rows))
 	for index, row := range rows {
 		location, err := timeZones.loadLocation(*row.TimeZone)
@@ -41,7 +40,6 @@ func convertRows(rows []resultRow, request request, timeZones *timeZoneCache) ([
 		place.ClosingTime = status.ClosingTime
 		place.ClosesAt = status.ClosesAt
 		place.OpensAt = status.OpensAt
-		place.UnmetCriteria = decodeUnmetBits(row.unmetBits, criteria)
 		results[index] = place
 	}
 	return results, nil

@@ -45,12 +45,12 @@ func findSimilarNames(db *gorm.DB, request request) ([]string, error) {
 	var similarNames []string
 	lowestEditCount := tooManyEdits - 1
 	for _, name := range candidates {
-		editCount := min(countPrefixEdits(textKey, name), countEdits(trimmedKey, taxonomy.BuildNameKey(name)))
+		editCount := min(countPrefixEdits(textKey, *name), countEdits(trimmedKey, taxonomy.BuildNameKey(*name)))
 		if editCount < lowestEditCount {
 			similarNames, lowestEditCount = nil, editCount
 		}
 		if editCount == lowestEditCount {
-			similarNames = append(similarNames, name)
+			similarNames = append(similarNames, *name)
 		}
 	}
 	return similarNames, nil
