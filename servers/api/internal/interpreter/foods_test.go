@@ -22,6 +22,7 @@ func TestFillerAroundAFood(t *testing.T) {
 	assertIntents(t, map[string]intent{
 		"uh yeah I could really go for some nachos, thanks": {Cuisine: new("nachos")},
 		"my brother wants a nice bowl of gumbo":             {Cuisine: new("gumbo")},
+		"a pint of stout":                                   {Cuisine: new("stout")},
 		"where's a decent bagel shop":                       {Cuisine: new("bagel")},
 		"I've never tried Burmese":                          {Cuisine: new("burmese")},
 		"Um. Maybe gelato.":                                 {Cuisine: new("gelato")},

@@ -23,7 +23,8 @@ bakery:
 balkan: cevapi/cevapcici, burek/borek
 bar:
   pub, sports bar, dive bar, beer, wine, cocktail, whiskey/whisky, bourbon, scotch, vodka, gin, rum,
-  tequila, mezcal, cider, ale, lager, ipa, pint, martini, mojito, margarita, negroni, daiquiri,
+  tequila, mezcal, cider, ale, lager, ipa, pilsner, stout/guinness, pint, martini, mojito,
+  margarita, negroni, daiquiri,
   bloody mary, pina colada, mai tai, gin and tonic, spritz/aperol spritz, lounge
 barbecue:
   ribs/spare ribs/baby back ribs/spareribs, brisket, pulled pork, burnt ends, smoked meat, tri tip,
