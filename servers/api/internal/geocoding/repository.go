@@ -16,8 +16,7 @@ import (
 
 const (
 	maxResultCount = 8
-	// nearRadiusM is large enough for geo.ListCoveringCellIDs to use the coarsest grid, as cell_id does.
-	nearRadiusM = 50_000
+	nearRadiusM    = 50_000
 	// vicinityRadiusM is how far from a city's center a diner may still use that city's name.
 	vicinityRadiusM = 25_000
 	// sameSiteRadiusM is the distance within which a square and a station of one name are one result.
@@ -121,7 +120,7 @@ func (r *Repository) findMatches(ctx context.Context, patterns []pattern, positi
 	}
 	if position != nil {
 		arguments["lat"], arguments["lng"] = position.Lat, position.Lng
-		arguments["cell_ids"] = pq.Int32Array(geo.ListCoveringCellIDs(*position, nearRadiusM))
+		arguments["cell_ids"] = pq.Int32Array(geo.ListCoarseCellIDs(*position, nearRadiusM))
 	}
 	var matches []match
 	err := r.db.WithContext(ctx).Raw(matchQuery, arguments).Scan(&matches).Error
