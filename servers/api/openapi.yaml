@@ -524,7 +524,7 @@ components:
         reviewCount: { type: integer, minimum: 0, nullable: true }
         priceLevel: { type: integer, minimum: 1, maximum: 4, nullable: true }
         types:
-          description: Cuisines and venue types in snake case, most specific first.
+          description: Cuisines and venue types in snake case. The one that matches `text` comes first, then the most specific.
           type: array
           items: { type: string }
         dietary:

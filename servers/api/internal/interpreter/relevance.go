@@ -20,13 +20,13 @@ func ratePlaces(intent api.Intent, places []api.PlaceSummary) map[string]float64
 	requirements := ExtractSubject(formatSearchText(intent)).Requirements
 	for _, place := range places {
 		searchTerms := taxonomy.ClassifyPlace(place.Name, place.Types, nil).SearchTerms
-		relevance[place.PlaceID] = computeRelevance(requirements, searchTerms)
+		relevance[place.PlaceID] = ComputeRelevance(requirements, searchTerms)
 	}
 	return relevance
 }
 
-// computeRelevance returns the mean over requirements, or 1 if there are none.
-func computeRelevance(requirements []Requirement, searchTerms []string) float64 {
+// ComputeRelevance returns the mean over requirements, or 1 if there are none.
+func ComputeRelevance(requirements []Requirement, searchTerms []string) float64 {
 	if len(requirements) == 0 {
 		return 1
 	}

@@ -27,46 +27,51 @@ const sampleCondition = `
 // ratingTiers holds the highest rating of each tier. A place's tier is one of its search terms.
 var ratingTiers = []float64{defaultRating, 4, 4.5, maxRating}
 
-// scanBounds restricts one query to a part of the request's matches.
-type scanBounds struct {
-	radiusM float64
-	// indexCondition selects the rows to read.
-	indexCondition clause.Expr
-}
-
-func newCircleBounds(request request, radiusM float64) scanBounds {
-	return scanBounds{radiusM, matchCoveringCells(request.origin, radiusM)}
-}
-
-func newSampleBounds(request request) scanBounds {
-	firstKey, lastKey := geo.ComputeSpatialKeyRange(request.origin, request.radiusM)
-	parameters := map[string]any{"originKey": geo.ComputeSpatialKey(request.origin), "firstKey": firstKey, "lastKey": lastKey}
-	return scanBounds{request.radiusM, gorm.Expr("?", clause.NamedExpr{SQL: sampleCondition, Vars: []any{parameters}})}
-}
-
-// findScanBounds returns bounds that hold the same best rows as the whole radius.
-func findScanBounds(db *gorm.DB, request request, attempt attempt) (scanBounds, error) {
+// findIndexCondition returns a condition that an index can evaluate, and that the best rows of
+// attempt meet.
+func findIndexCondition(db *gorm.DB, request request, attempt attempt) (clause.Expr, error) {
 	switch attempt.kind {
 	case nameAttempt:
-		return scanBounds{request.radiusM, matchCoarseCells(request.origin, request.radiusM)}, nil
+		return matchCoarseCells(request.origin, request.radiusM), nil
 	case broadAttempt:
-		// Every one of the best rows reaches the cutoff of any sample.
-		cutoff, err := queryCutoff(db, request, attempt, newSampleBounds(request))
+		// Each of the best rows ranks as high as the cutoff of any sample.
+		cutoff, err := queryCutoff(db, request, attempt, matchSample(request))
 		if err != nil {
-			return scanBounds{}, err
+			return clause.Expr{}, err
 		}
 		if cutoff != nil {
-			return computeScanBounds(request, *cutoff), nil
+			return matchCutoffCandidates(request, *cutoff), nil
 		}
 	}
-	return newCircleBounds(request, request.radiusM), nil
+	return matchCoveringCells(request.origin, request.radiusM), nil
 }
 
-// computeScanBounds reads each rating tier only as far as an otherwise perfect place of that tier
-// can still reach the cutoff.
-func computeScanBounds(request request, cutoff cutoff) scanBounds {
+func matchSample(request request) clause.Expr {
+	firstKey, lastKey := geo.ComputeSpatialKeyRange(request.origin, request.radiusM)
+	parameters := map[string]any{"originKey": geo.ComputeSpatialKey(request.origin), "firstKey": firstKey, "lastKey": lastKey}
+	return gorm.Expr("?", clause.NamedExpr{SQL: sampleCondition, Vars: []any{parameters}})
+}
+
+// matchCutoffCandidates selects a superset of the places that rank as high as cutoff.
+func matchCutoffCandidates(request request, cutoff cutoff) clause.Expr {
+	if cutoff.unmetCount == 0 {
+		return matchScoreCandidates(request, cutoff)
+	}
+	// Open data rarely confirms a price or an amenity. A place that has none of the terms cannot
+	// have fewer unmet criteria than the cutoff, so it too must reach the cutoff's score.
+	isInRadius := matchCoveringCells(request.origin, request.radiusM)
+	terms := buildConfirmationTerms(request.listDistinctAmenities(), request.MinRating != nil, request.hasBudget())
+	if cutoff.unmetCount <= len(terms) {
+		return matchAny(matchScoreCandidates(request, cutoff), matchAll(matchAnySearchTerm(terms), isInRadius))
+	}
+	return isInRadius
+}
+
+// matchScoreCandidates reads each rating tier only as far as an otherwise perfect place of that tier
+// can still reach the cutoff's score.
+func matchScoreCandidates(request request, cutoff cutoff) clause.Expr {
 	if request.isSortedByDistance() {
-		return newCircleBounds(request, cutoff.distanceM)
+		return matchCoveringCells(request.origin, cutoff.distanceM)
 	}
 	var tierConditions []clause.Expr
 	for _, rating := range ratingTiers {
@@ -79,7 +84,12 @@ func computeScanBounds(request request, cutoff cutoff) scanBounds {
 			tierConditions = append(tierConditions, matchAll(isInTier, matchCoveringCells(request.origin, radiusM)))
 		}
 	}
-	return scanBounds{request.radiusM, matchAny(tierConditions...)}
+	return matchAny(tierConditions...)
+}
+
+// buildBoundingTerms returns the search terms of place that matchCutoffCandidates reads.
+func buildBoundingTerms(place Place) []string {
+	return append(buildConfirmationTerms(place.Amenities, place.Rating != nil, place.PriceLevel != nil), buildRatingTierTerm(place.Rating))
 }
 
 func buildRatingTierTerm(rating *float64) string {

@@ -1,8 +1,6 @@
 package places
 
 import (
-	"slices"
-
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -25,13 +23,11 @@ func listCriteria(request request, attempt attempt) []criterion {
 	if attempt.kind == partialAttempt {
 		addCriterion(api.UnmetKindPartialMatch, gorm.Expr("TRUE"))
 	}
-	for index, amenity := range request.Amenities {
-		if !slices.Contains(request.Amenities[:index], amenity) {
-			criteria = append(criteria, criterion{
-				api.UnmetCriterion{Kind: api.UnmetKindAmenityUnknown, Amenity: &amenity},
-				gorm.Expr("? <> ALL (amenities)", string(amenity)),
-			})
-		}
+	for _, amenity := range request.listDistinctAmenities() {
+		criteria = append(criteria, criterion{
+			api.UnmetCriterion{Kind: api.UnmetKindAmenityUnknown, Amenity: &amenity},
+			gorm.Expr("? <> ALL (amenities)", string(amenity)),
+		})
 	}
 	if len(listHoursConditions(request)) > 0 {
 		addCriterion(api.UnmetKindHoursUnknown, hasUnknownHours)
@@ -39,7 +35,7 @@ func listCriteria(request request, attempt attempt) []criterion {
 	if request.MinRating != nil {
 		addCriterion(api.UnmetKindRatingUnknown, gorm.Expr("rating IS NULL"))
 	}
-	if request.MaxPriceLevel != nil || request.MinPriceLevel != nil {
+	if request.hasBudget() {
 		addCriterion(api.UnmetKindPriceUnknown, gorm.Expr("price_level IS NULL"))
 	}
 	if request.MaxPriceLevel != nil {
@@ -48,10 +44,26 @@ func listCriteria(request request, attempt attempt) []criterion {
 	if request.MinPriceLevel != nil {
 		addCriterion(api.UnmetKindPriceTooLow, gorm.Expr("price_level < ?", *request.MinPriceLevel))
 	}
-	if request.OpenAt == nil {
+	if request.OpenAt == nil && !getValue(request.OpenNow) {
 		addCriterion(api.UnmetKindClosedNow, gorm.Expr("NOT ?", matchOpenNow(request.localMinute)))
 	}
 	return criteria
+}
+
+// buildConfirmationTerms returns one search term for each value that a place has, or that a request
+// asks about. A place has one unmet criterion for each of the request's terms that it lacks.
+func buildConfirmationTerms(amenities []api.Amenity, hasRating, hasPrice bool) []string {
+	var terms []string
+	for _, amenity := range amenities {
+		terms = append(terms, "amenity:"+string(amenity))
+	}
+	if hasRating {
+		terms = append(terms, "known:rating")
+	}
+	if hasPrice {
+		terms = append(terms, "known:price")
+	}
+	return terms
 }
 
 // buildUnmetBits returns an integer whose bit N is set when criteria[N] is unmet.

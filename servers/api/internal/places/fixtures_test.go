@@ -22,6 +22,8 @@ import (
 const (
 	metersPerDegree = 111_195
 	defaultTimeZone = "America/New_York"
+	// denseFixtureCount is high enough for a search without a subject to sample the area first.
+	denseFixtureCount = 1000
 )
 
 var origin = geo.Point{Lat: 40.73, Lng: -73.99}

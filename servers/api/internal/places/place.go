@@ -57,7 +57,7 @@ func BuildRow(place Place) []any {
 		roundCoordinate(place.Lat), roundCoordinate(place.Lng), geo.ComputeSpatialKey(position), geo.ListCellIDs(position),
 		place.Rating, place.ReviewCount, place.PriceLevel,
 		convertStrings[string](classification.Types), convertStrings[string](classification.Dietary), classification.IsDrinksOnly,
-		append(classification.SearchTerms, buildRatingTierTerm(place.Rating)), buildNameTerms(place.Name),
+		append(classification.SearchTerms, buildBoundingTerms(place)...), buildNameTerms(place.Name),
 		convertStrings[string](place.Amenities), convertStrings[string](place.AbsentAmenities),
 		place.TimeZone, encodeSchedule(place.Hours), encodeOpenWeekdays(place.Hours),
 		encodeRanges(place.Hours, hours.Schedule.GetOpenRanges), encodeRanges(place.Hours, hours.Schedule.GetOpenLateRanges),

@@ -19,9 +19,6 @@ import (
 	"saybite/internal/testdb"
 )
 
-// fixtureCount is high enough for a search without a subject to sample the area first.
-const fixtureCount = 1000
-
 // typesByText lists the generated types that each generated text matches.
 var typesByText = map[string][]string{
 	"food":     {"ramen", "japanese", "burrito", "mexican"},
@@ -71,7 +68,7 @@ func generatePoint(random *rand.Rand, center geo.Point) geo.Point {
 
 func generatePlaces(t *testing.T, random *rand.Rand, center geo.Point) []places.Place {
 	schedules := []hours.Schedule{nil, parseHours(t, "24/7"), parseHours(t, "Mo-Fr 08:00-15:00"), parseHours(t, "We-Su 17:00-02:00")}
-	fixtures := make([]places.Place, fixtureCount)
+	fixtures := make([]places.Place, denseFixtureCount)
 	for index := range fixtures {
 		point := generatePoint(random, center)
 		fixtures[index] = places.Place{
@@ -84,6 +81,9 @@ func generatePlaces(t *testing.T, random *rand.Rand, center geo.Point) []places.
 			Hours:      selectValue(random, schedules...),
 			TimeZone:   selectValue(random, defaultTimeZone, "Asia/Kathmandu"),
 			Amenities:  selectValue(random, nil, []api.Amenity{api.AmenityWifi}),
+		}
+		if hasRareAmenity := random.IntN(50) == 0; hasRareAmenity {
+			fixtures[index].Amenities = append(fixtures[index].Amenities, api.AmenityLiveMusic)
 		}
 	}
 	return fixtures
@@ -98,7 +98,7 @@ func generateParams(random *rand.Rand, center geo.Point) params {
 		Text:           new(selectValue(random, "food", "food", "japanese", "ramen", "burrito")),
 		OpenNow:        new(selectValue(random, false, true)),
 		MaxPriceLevel:  selectValue(random, nil, nil, new(2)),
-		Amenities:      selectValue(random, nil, nil, []api.Amenity{api.AmenityWifi}),
+		Amenities:      selectValue(random, nil, nil, []api.Amenity{api.AmenityWifi}, []api.Amenity{api.AmenityLiveMusic}),
 		SortBy:         new(selectValue(random, api.SortByScore, api.SortByScore, api.SortByDistance)),
 		EvaluationTime: getInstant(time.Sunday, 0, random.IntN(52*hours.MinutesPerWeek)),
 	}
@@ -159,7 +159,7 @@ func rankPlace(place places.Place, request params, relevance float64, isClosed b
 		priceFit = 0.3
 		ranked.unmetCount++
 	}
-	if len(request.Amenities) > len(place.Amenities) {
+	if len(request.Amenities) > 0 && !slices.Contains(place.Amenities, request.Amenities[0]) {
 		ranked.unmetCount++
 	}
 	if isClosed || (*request.OpenNow && place.Hours == nil) {

@@ -4,9 +4,12 @@ import (
 	"slices"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 const maxRowCount = 30
+
+const rankingOrder = "ORDER BY is_preferred DESC, unmet_count, score DESC, distance_m"
 
 // rankingClause ranks narrow rows, which sort faster than whole ones. OFFSET 0 keeps PostgreSQL
 // from computing a column of matches once for each of its uses.
@@ -21,7 +24,7 @@ best AS (
 	SELECT ctid, is_preferred, unmet_bits, bit_count(unmet_bits::bit(32)) AS unmet_count, @score AS score, distance_m
 	FROM matches
 	WHERE distance_m <= @radiusM
-	ORDER BY is_preferred DESC, unmet_count, score DESC, distance_m
+	` + rankingOrder + `
 	LIMIT @maxRowCount
 )`
 
@@ -29,21 +32,24 @@ const bestRowsStatement = rankingClause + `
 SELECT id, name, address, lat, lng, rating, review_count, price_level, types, dietary, amenities,
 	time_zone, schedule, phone, website, attribution, is_preferred, unmet_bits
 FROM best JOIN places ON places.ctid = best.ctid
-ORDER BY is_preferred DESC, unmet_count, score DESC, distance_m`
+` + rankingOrder
 
 const cutoffStatement = rankingClause + `
-SELECT min(score), max(distance_m) FROM best WHERE unmet_count = 0 HAVING count(*) = @maxRowCount`
+SELECT unmet_count, score, distance_m FROM best
+` + rankingOrder + `
+OFFSET @maxRowCount - 1`
 
-// cutoff is the lowest score and the longest distance among maxRowCount rows without unmet criteria.
+// cutoff is the rank of the last of maxRowCount rows.
 type cutoff struct {
-	score     float64
-	distanceM float64
+	unmetCount int
+	score      float64
+	distanceM  float64
 }
 
-// queryBestRows returns the best rows of attempt within bounds.
-func queryBestRows(db *gorm.DB, request request, attempt attempt, bounds scanBounds) ([]*resultRow, error) {
+// queryBestRows returns the best rows of attempt among those that meet indexCondition.
+func queryBestRows(db *gorm.DB, request request, attempt attempt, indexCondition clause.Expr) ([]*resultRow, error) {
 	criteria := listCriteria(request, attempt)
-	rows, err := scanRows(db.Raw(bestRowsStatement, bindRanking(request, attempt, criteria, bounds)), func(row *resultRow) []any {
+	rows, err := scanRows(db.Raw(bestRowsStatement, bindRanking(request, attempt, criteria, indexCondition)), func(row *resultRow) []any {
 		return []any{
 			&row.PlaceID, &row.Name, &row.Address, &row.Lat, &row.Lng, &row.Rating, &row.ReviewCount, &row.PriceLevel, &row.types, &row.dietary, &row.amenities,
 			&row.TimeZone, &row.schedule, &row.Phone, &row.Website, &row.Attribution, &row.isPreferred, &row.unmetBits,
@@ -58,11 +64,11 @@ func queryBestRows(db *gorm.DB, request request, attempt attempt, bounds scanBou
 	return rows, err
 }
 
-// queryCutoff returns nil when bounds hold fewer than maxRowCount rows without unmet criteria.
-func queryCutoff(db *gorm.DB, request request, attempt attempt, bounds scanBounds) (*cutoff, error) {
-	parameters := bindRanking(request, attempt, listCriteria(request, attempt), bounds)
+// queryCutoff returns nil when fewer than maxRowCount matches meet indexCondition.
+func queryCutoff(db *gorm.DB, request request, attempt attempt, indexCondition clause.Expr) (*cutoff, error) {
+	parameters := bindRanking(request, attempt, listCriteria(request, attempt), indexCondition)
 	cutoffs, err := scanRows(db.Raw(cutoffStatement, parameters), func(row *cutoff) []any {
-		return []any{&row.score, &row.distanceM}
+		return []any{&row.unmetCount, &row.score, &row.distanceM}
 	})
 	if err != nil || len(cutoffs) == 0 {
 		return nil, err
@@ -71,15 +77,15 @@ func queryCutoff(db *gorm.DB, request request, attempt attempt, bounds scanBound
 }
 
 // bindRanking returns the named parameters of rankingClause.
-func bindRanking(request request, attempt attempt, criteria []criterion, bounds scanBounds) map[string]any {
+func bindRanking(request request, attempt attempt, criteria []criterion, indexCondition clause.Expr) map[string]any {
 	return map[string]any{
 		"isPreferred": matchAny(attempt.preferredConditions...),
 		"unmetBits":   buildUnmetBits(criteria),
 		"baseScore":   buildBaseScore(request, attempt),
 		"distanceM":   buildDistanceM(request.origin),
-		"isMatch":     matchAll(bounds.indexCondition, attempt.condition, matchHardFilters(request)),
+		"isMatch":     matchAll(indexCondition, attempt.condition, matchHardFilters(request)),
 		"score":       buildScore(request),
-		"radiusM":     bounds.radiusM,
+		"radiusM":     request.radiusM,
 		"maxRowCount": inlineInteger(maxRowCount),
 	}
 }

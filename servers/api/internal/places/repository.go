@@ -62,9 +62,9 @@ func findRows(db *gorm.DB, request request) ([]*resultRow, error) {
 }
 
 func runAttempt(db *gorm.DB, request request, attempt attempt) ([]*resultRow, error) {
-	bounds, err := findScanBounds(db, request, attempt)
+	indexCondition, err := findIndexCondition(db, request, attempt)
 	if err != nil {
 		return nil, err
 	}
-	return queryBestRows(db, request, attempt, bounds)
+	return queryBestRows(db, request, attempt, indexCondition)
 }

@@ -9,6 +9,7 @@ import (
 	"saybite/internal/api"
 	"saybite/internal/geo"
 	"saybite/internal/interpreter"
+	"saybite/internal/taxonomy"
 )
 
 const metersPerKm = 1000
@@ -46,6 +47,14 @@ func newRequest(params api.SearchPlacesParams, timeZones *timeZoneCache) request
 // listDiets includes the diets in the text, which may be a raw transcript.
 func (r request) listDiets() []api.Diet {
 	return slices.Concat(r.Dietary, r.subject.Dietary)
+}
+
+func (r request) listDistinctAmenities() []api.Amenity {
+	return taxonomy.AppendUnique(nil, r.Amenities...)
+}
+
+func (r request) hasBudget() bool {
+	return r.MaxPriceLevel != nil || r.MinPriceLevel != nil
 }
 
 func (r request) isSortedByDistance() bool {

@@ -1,10 +1,14 @@
 package places
 
 import (
+	"slices"
+
 	"github.com/lib/pq"
 
 	"saybite/internal/api"
 	"saybite/internal/geo"
+	"saybite/internal/interpreter"
+	"saybite/internal/taxonomy"
 )
 
 // resultRow is one row of bestRowsStatement. Its unexported fields are decoded into the api.Place.
@@ -32,7 +36,7 @@ func convertRows(rows []*resultRow, request request, timeZones *timeZoneCache) (
 		status := schedule.GetStatus(request.now, location)
 
 		place := row.Place
-		place.Types = convertStrings[string](row.types)
+		place.Types = promoteMatchedType(row.types, request.subject.Requirements)
 		place.Dietary = convertStrings[api.Diet](row.dietary)
 		place.Amenities = convertStrings[api.Amenity](row.amenities)
 		place.WeeklyHours = schedule.GetWeeklyHours()
@@ -43,4 +47,19 @@ func convertRows(rows []*resultRow, request request, timeZones *timeZoneCache) (
 		results[index] = place
 	}
 	return results, nil
+}
+
+// promoteMatchedType moves the type that meets a requirement to the front, because the app labels a
+// place with its first type. A direct match precedes a related one.
+func promoteMatchedType(types []string, requirements []interpreter.Requirement) []string {
+	matchedIndex, highestRelevance := 0, 0.0
+	for index, typeID := range types {
+		if relevance := interpreter.ComputeRelevance(requirements, taxonomy.ListTypeSearchTerms(typeID)); relevance > highestRelevance {
+			matchedIndex, highestRelevance = index, relevance
+		}
+	}
+	if matchedIndex == 0 {
+		return types
+	}
+	return slices.Concat([]string{types[matchedIndex]}, types[:matchedIndex], types[matchedIndex+1:])
 }

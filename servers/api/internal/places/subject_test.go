@@ -4,6 +4,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"saybite/internal/api"
 	"saybite/internal/places"
@@ -71,6 +72,30 @@ func TestSeveralCategories(t *testing.T) {
 		{"partial matches count when no place has every category", "ramen and sushi", []string{"Hanok", "Maguro", "Tanuki"}},
 		{"a venue type alone is no partial match", "korean diner", []string{"Hanok", "Arirang"}},
 	})
+}
+
+func TestMatchedTypeComesFirst(t *testing.T) {
+	testCases := []struct {
+		name          string
+		text          string
+		expectedTypes []string
+	}{
+		{"direct match", "vietnamese", []string{"vietnamese", "crepe", "ramen"}},
+		{"child of the requested category", "japanese", []string{"ramen", "crepe", "vietnamese"}},
+		{"cuisine that typically serves the dish", "pho", []string{"vietnamese", "crepe", "ramen"}},
+		{"direct match before a typical cuisine", "pho or ramen", []string{"ramen", "crepe", "vietnamese"}},
+		{"no subject", "", []string{"crepe", "ramen", "vietnamese"}},
+	}
+	db := testdb.CreateDatabase(t)
+	replacePlaces(t, db, newPlace("Lantern", "crepe", "ramen", "vietnamese"))
+	for _, testCase := range testCases {
+		t.Run(testCase.name, func(t *testing.T) {
+			results := searchPlaces(t, db, params{Text: &testCase.text})
+
+			require.Len(t, results, 1)
+			assert.Equal(t, testCase.expectedTypes, results[0].Types)
+		})
+	}
 }
 
 func TestNames(t *testing.T) {

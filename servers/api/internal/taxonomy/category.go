@@ -63,6 +63,14 @@ func FindCategory(phrase string) *Category {
 	return categoryIndex.findCategory(phrase)
 }
 
+// ListTypeSearchTerms returns the category terms that one of a place's types gives it.
+func ListTypeSearchTerms(typeID string) []string {
+	if category := categoryIndex.categoriesByID[typeID]; category != nil {
+		return category.listSearchTerms()
+	}
+	return nil
+}
+
 // ListWords returns the normalized words of every category and diet, with repetitions.
 func ListWords() []string {
 	phrases := slices.Clone(categoryIndex.spellings)
@@ -107,7 +115,8 @@ func (category *Category) listSearchTerms() []string {
 // categoryTrie finds a category by the stems of its ID or of a synonym.
 type categoryTrie struct {
 	PhraseTrie[*Category]
-	spellings []string
+	spellings      []string
+	categoriesByID map[string]*Category
 }
 
 type categoryEntry struct {
@@ -117,7 +126,7 @@ type categoryEntry struct {
 }
 
 func loadCategories() *categoryTrie {
-	trie := &categoryTrie{}
+	trie := &categoryTrie{categoriesByID: map[string]*Category{}}
 	entriesByKind := MustDecodeFile[map[Kind]map[string]categoryEntry](dataFiles, "data/categories.yaml")
 	for kind, entries := range entriesByKind {
 		for id, entry := range entries {
@@ -170,6 +179,7 @@ func (trie *categoryTrie) addCategory(kind Kind, spellings []string) *Category {
 		trie.AddPhrase(TokenizeText(spelling), category)
 	}
 	trie.spellings = append(trie.spellings, spellings...)
+	trie.categoriesByID[category.ID] = category
 	return category
 }
 
