@@ -1,6 +1,9 @@
 package main
 
 import (
+	"os"
+	"runtime/debug"
+
 	"github.com/spf13/cobra"
 	"gorm.io/gorm"
 
@@ -8,6 +11,10 @@ import (
 	"saybite/internal/operators"
 	"saybite/internal/server"
 )
+
+// defaultGCPercent applies unless GOGC is set. The live heap is only a few megabytes, so Go's own
+// default of 100 collects garbage after every few dozen searches.
+const defaultGCPercent = 200
 
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
@@ -26,6 +33,9 @@ func runServe(command *cobra.Command, _ []string) error {
 	adminSettings, err := config.LoadAdmin()
 	if err != nil {
 		return err
+	}
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
 	}
 	return runWithDatabase(command, func(db *gorm.DB) error {
 		options := server.Options{Settings: settings, DB: db, Logger: newLogger(command)}
