@@ -50,7 +50,7 @@ test('records without ratings, prices and hours differ by their other facts', ()
   ]);
   expect(reasons).toEqual([
     'Closest ramen of the three',
-    'Ramen, outdoor seating',
+    'Ramen with outdoor seating',
     'Ramen on Oak St',
   ]);
 });
@@ -77,18 +77,32 @@ test('a confirmed diet is stated as options', () => {
   expect(getReasons([grill], { cuisine: null, dietary: ['vegan'] })).toEqual(['Vegan options']);
 });
 
-test('a confirmed amenity comes before the comparison', () => {
+test('every result states a confirmed amenity', () => {
   const place: PlaceOverrides = { amenities: ['drive_through'] };
-  expect(getReasons([place, place], { amenities: ['drive_through'] })[0]).toBe(
-    'Drive-thru, closest',
-  );
+  expect(getReasons([place, place], { amenities: ['drive_through'] })).toEqual([
+    'Closest with a drive-thru',
+    'Ramen with a drive-thru',
+  ]);
+});
+
+test('an amenity that is an adjective follows a comma', () => {
+  expect(getReasons([{}, { amenities: ['kid_friendly'] }])[1]).toBe('Ramen, kid-friendly');
+});
+
+test('a diet that is also the category is stated once', () => {
+  const reasons = getReasons([{}, { types: ['vegan'], dietary: ['vegan'] }], { cuisine: null });
+  expect(reasons[1]).toBe('Vegan options');
+});
+
+test('a second place in the same direction says "also"', () => {
+  expect(getReasons([{}, {}, {}])[2]).toBe('Ramen, also to the north');
 });
 
 test('a confirmed amenity is stated once when only one result has it', () => {
   const reasons = getReasons([{}, { amenities: ['wifi'], address: '12 Oak St' }], {
     amenities: ['wifi'],
   });
-  expect(reasons[1]).toBe('Wi-Fi, on Oak St');
+  expect(reasons[1]).toBe('Ramen with Wi-Fi');
 });
 
 test('a comparison of different foods names none of them', () => {

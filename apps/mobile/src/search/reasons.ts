@@ -63,19 +63,35 @@ function listReasons(
     ...others.flatMap(other => getTraits(other.place, intent)),
   ];
   const ownTraits = getTraits(place, intent).filter(trait => !statedTraits.includes(trait));
+  const category = formatType(getMatchedType(place, intent));
   const streetName = getStreetName(place.address);
-  const positions = [
-    streetName && `on ${streetName}`,
-    `to the ${getCompassDirection(origin, place)}`,
-  ];
-  const subject = confirmation ?? formatType(getMatchedType(place, intent));
-  // Without its comma, "Outdoor seating, on Oak St" would claim where the seating is.
-  const separator = confirmation ? ', ' : ' ';
+  const direction = `to the ${getCompassDirection(origin, place)}`;
+  const positions = compactTexts([streetName && `on ${streetName}`, direction]);
+  if (!confirmation) {
+    return [
+      ...ownTraits.map(trait => appendTrait(category, trait)),
+      ...positions.map(position => `${category} ${position}`),
+      `${category}, also ${direction}`,
+    ];
+  }
   return [
-    ...compactTexts([superlative, ...ownTraits]).map(fact => `${subject}, ${fact}`),
-    ...compactTexts(positions).map(position => `${subject}${separator}${position}`),
-    `${subject}, another option`,
+    ...compactTexts([superlative, category])
+      .map(subject => appendTrait(subject, confirmation))
+      .filter(reason => reason.length <= MAX_LINE_LENGTH),
+    // Without its comma, "Outdoor seating, on Oak St" would claim where the seating is.
+    ...[...ownTraits, ...positions, `also ${direction}`].map(fact => `${confirmation}, ${fact}`),
   ];
+}
+
+/** Formats "coffee with a drive-thru", or "coffee, open late" when `trait` is not a noun. */
+function appendTrait(subject: string, trait: string): string {
+  if (trait.startsWith(subject)) {
+    return trait;
+  }
+  if (/^(open|also) |-friendly$/.test(trait)) {
+    return `${subject}, ${trait}`;
+  }
+  return `${subject} with ${trait === AMENITY_LABELS.drive_through ? 'a ' : ''}${trait}`;
 }
 
 /** Formats "closest ramen of the three". The category must be singular and shared by all. */
