@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildPlace, type PlaceOverrides } from '../../../test/builders';
-import { pressControl, renderApp, sayPhrase } from '../../../test/renderApp';
+import { advanceApp, pressControl, renderApp, sayPhrase } from '../../../test/renderApp';
+import { DOCK_HIDE_DELAY_MS } from './useIsDockVisible';
 
 const FRIDAY_AND_SATURDAY_HOURS: PlaceOverrides = {
   timeZone: 'America/New_York',
@@ -97,14 +98,36 @@ test('Directions opens the route to the coordinates of the place', async () => {
   expect(urlLauncher.openUrl).toHaveBeenCalledWith(expect.stringContaining('40.73,-73.99'));
 });
 
-test('shows the dock while the app speaks about the place', async () => {
-  const services = await renderApp();
-  await pressControl('Search for ramen');
+describe('while the app speaks about the place', () => {
+  function startTouch(name: string): void {
+    fireEvent(screen.getByRole('button', { name }), 'startShouldSetResponderCapture');
+  }
 
-  await sayPhrase(services, 'tell me about number one');
+  beforeEach(async () => {
+    const services = await renderApp();
+    await pressControl('Search for ramen');
+    await sayPhrase(services, 'tell me about number one');
+  });
 
-  expect(screen.getByRole('heading', { name: 'Ramen Ten' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Stop speaking' })).toBeOnTheScreen();
+  test('Detail shows the dock', () => {
+    expect(screen.getByRole('heading', { name: 'Ramen Ten' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Stop speaking' })).toBeOnTheScreen();
+  });
+
+  test('a tap on the waveform starts listening', async () => {
+    startTouch('Search by voice');
+    await advanceApp(100);
+    await pressControl('Search by voice');
+
+    expect(screen.getByText('Listening…')).toBeOnTheScreen();
+  });
+
+  test('an interruption restores Directions', async () => {
+    startTouch('Stop speaking');
+    await advanceApp(DOCK_HIDE_DELAY_MS);
+
+    expect(screen.getByRole('button', { name: 'Directions' })).toBeOnTheScreen();
+  });
 });
 
 if (Platform.OS === 'ios') {

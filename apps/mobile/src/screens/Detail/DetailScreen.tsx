@@ -11,24 +11,22 @@ import { ScrollScreen } from '../../components/base/ScrollScreen';
 import { TopBar } from '../../components/base/TopBar';
 import { MatchReason } from '../../components/place/MatchReason';
 import { useDockInset, VoiceDock } from '../../components/voice/VoiceDock';
-import { useDeviceState, useSessionState, useStores } from '../../hooks/useStores';
+import { useDeviceState, useStores } from '../../hooks/useStores';
 import type { RootStackParamList } from '../../navigation/types';
 import { getPlaceTags } from '../../search/labels';
-import { isVoiceInputSession } from '../../stores/sessionTypes';
 import { SPACING } from '../../theme';
 import { DetailHeader } from './DetailHeader';
 import { DirectionsSheet } from './DirectionsSheet';
 import { PlaceInfo } from './PlaceInfo';
 import { PlaceStats } from './PlaceStats';
+import { useIsDockVisible } from './useIsDockVisible';
 
 export function DetailScreen({ route }: NativeStackScreenProps<RootStackParamList, 'Detail'>) {
   const { result } = route.params;
   const { place } = result;
   const { openDirections, sharePlace } = useStores().session;
   const hasMapsAppChoice = useDeviceState(state => state.mapsApps.length > 1);
-  const isInConversation = useSessionState(
-    state => state.isSpeaking || isVoiceInputSession(state.session),
-  );
+  const isDockVisible = useIsDockVisible();
   const dockInset = useDockInset();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -57,11 +55,11 @@ export function DetailScreen({ route }: NativeStackScreenProps<RootStackParamLis
     <>
       <ScrollScreen
         topBar={<TopBar left={<BackButton />} right={shareButton} />}
-        footer={!isInConversation && directionsButtons}
+        footer={!isDockVisible && directionsButtons}
         modal={
           isSheetOpen && <DirectionsSheet place={place} onClose={() => setIsSheetOpen(false)} />
         }
-        contentStyle={[styles.content, isInConversation && { paddingBottom: dockInset }]}
+        contentStyle={[styles.content, isDockVisible && { paddingBottom: dockInset }]}
       >
         <DetailHeader result={result} />
         <View style={styles.summary}>
@@ -86,7 +84,7 @@ export function DetailScreen({ route }: NativeStackScreenProps<RootStackParamLis
           {place.attribution}
         </AppText>
       </ScrollScreen>
-      {isInConversation && <VoiceDock />}
+      {isDockVisible && <VoiceDock />}
     </>
   );
 }
