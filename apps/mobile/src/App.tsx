@@ -1,6 +1,6 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import { Appearance, StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { ErrorBoundary } from './components/base/ErrorBoundary';
@@ -28,6 +28,11 @@ export function App({ services }: { services: Services }) {
       stores.stop();
     };
   }, [stores]);
+
+  // Native views, such as the switch, scroll bars and share sheet, must follow the setting too.
+  useEffect(() => {
+    Appearance.setColorScheme?.(themeSetting === 'auto' ? 'unspecified' : themeSetting);
+  }, [themeSetting]);
 
   /** Returns false, which passes the touch on to its target. */
   function interruptSpeech(): boolean {

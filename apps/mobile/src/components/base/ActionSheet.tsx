@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { createStylesHook, SPACING } from '../../theme';
 import { AppText } from './AppText';
@@ -19,6 +20,7 @@ interface ActionSheetProps {
 export function ActionSheet({ title, message, onClose, children }: ActionSheetProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  useAnnouncement(title);
   return (
     <>
       <Animated.View entering={FadeIn} exiting={FadeOut} style={StyleSheet.absoluteFill}>

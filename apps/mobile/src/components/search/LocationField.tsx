@@ -1,10 +1,8 @@
-import { useEffect } from 'react';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
-import { useServices } from '../../hooks/useServices';
-import { useLocationState, useSessionState, useStores } from '../../hooks/useStores';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLocationState, useStores } from '../../hooks/useStores';
 import { MAX_LOCATION_QUERY_LENGTH } from '../../search/geocoding';
 import type { Place } from '../../services/apiTypes';
-import { isVoiceInputSession } from '../../stores/sessionTypes';
 import { SPACING, useTheme } from '../../theme';
 import { AppText } from '../base/AppText';
 import { faLocationDot } from '../base/icons';
@@ -69,14 +67,7 @@ export function LocationField({ autoFocus, onSelect }: LocationFieldProps) {
 }
 
 function FieldError({ message }: { message: string }) {
-  const { screenReader } = useServices();
-  const isMicrophoneOpen = useSessionState(state => isVoiceInputSession(state.session));
-  useEffect(() => {
-    if (!isMicrophoneOpen) {
-      screenReader.announceText(message);
-    }
-  }, [isMicrophoneOpen, message, screenReader]);
-
+  useAnnouncement(message);
   return (
     <AppText role="alert" variant="footnote" color="error" style={styles.failure}>
       {message}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { showMainScreen } from '../../navigation/actions';
 import type { MainScreenName } from '../../navigation/types';
 import { createStylesHook, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme';
@@ -11,6 +11,9 @@ import { Touchable } from '../base/Touchable';
 
 /** Larger labels would overlap the buttons beside the toggle on a 320 pt screen. */
 const MAX_LABEL_SCALE = 1.15;
+
+/** iOS has no trait for `tab` or `tablist`. It identifies tabs by their `tabbar` parent view. */
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 const TABS: Record<MainScreenName, { label: string; icon: IconDefinition }> = {
   Home: { label: 'Ask', icon: faMicrophone },
@@ -27,7 +30,7 @@ export function ViewToggle({ screenNames, selectedName }: ViewToggleProps) {
   const navigation = useNavigation();
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.toggle}>
+    <View accessibilityRole={TAB_LIST_ROLE} collapsable={false} style={styles.toggle}>
       <FrostedBackground />
       {screenNames.map(name => {
         const isSelected = name === selectedName;

@@ -42,7 +42,11 @@ export function AboutSection() {
   const { appVersion } = useServices();
   return (
     <Section title="About">
-      <ListRow icon={faUtensils} title="Restaurant data" subtitle="Each place names its source." />
+      <ListRow
+        icon={faUtensils}
+        title="Restaurant data"
+        subtitle="Each place names its source. Open data and time zone boundaries are ©&nbsp;OpenStreetMap contributors (ODbL)."
+      />
       <ListRow
         icon={faPalette}
         title="Pictures and icons"

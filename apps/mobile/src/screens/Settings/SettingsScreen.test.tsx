@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 import { buildHistoryEntry } from '../../../test/builders';
 import { pressControl, renderApp, sayPhrase } from '../../../test/renderApp';
 import { THEMES } from '../../theme';
@@ -67,6 +68,23 @@ test('the dark theme applies at once', async () => {
   expect(screen.getByText('Theme')).toHaveStyle({ color: THEMES.dark.colors.label });
 });
 
+test('the dark theme applies to native views', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await renderSettings();
+
+  await pressControl('Dark theme', 'radio');
+
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+test('"Clear history" announces its question', async () => {
+  const { screenReader } = await renderSettings();
+
+  await pressControl('Clear history');
+
+  expect(screenReader.announceText).toHaveBeenLastCalledWith('Clear history?');
+});
+
 test('"Clear history" deletes every entry after confirmation', async () => {
   await renderSettings();
   await pressControl('Clear history');
@@ -94,6 +112,12 @@ test('a long history shows five entries until it is expanded', async () => {
   await pressControl('Show all 7');
 
   expect(queryHistoryRows()).toHaveLength(7);
+});
+
+test('credits OpenStreetMap with its license', async () => {
+  await renderSettings();
+
+  expect(screen.getByText(/© OpenStreetMap contributors \(ODbL\)/)).toBeOnTheScreen();
 });
 
 test('shows the version of the app', async () => {

@@ -22,8 +22,8 @@ export function SettingsScreen() {
     >
       <DirectionsSection />
       <SearchSection />
-      <AppearanceSection />
       <HistorySection onClearPress={() => setIsConfirmingClear(true)} />
+      <AppearanceSection />
       <PrivacySection />
       <AboutSection />
     </ScrollScreen>
