@@ -7,7 +7,7 @@ interface MarkerOptions {
   origin: Origin | null;
   results: RankedResult[];
   selectedResult: RankedResult | null;
-  onResultPress?: (result: RankedResult) => void;
+  onSelect?: (result: RankedResult) => void;
 }
 
 /** Returns the markers in drawing order: the origin, then the last result to the first. */
@@ -15,11 +15,11 @@ export function createMarkers({
   origin,
   results,
   selectedResult,
-  onResultPress,
+  onSelect,
 }: MarkerOptions): MapMarker[] {
   const pins = [...results].reverse().map(result => ({
     ...createResultMarker(result, result === selectedResult),
-    onPress: onResultPress && (() => onResultPress(result)),
+    onPress: onSelect && (() => onSelect(result)),
   }));
   return origin ? [createOriginMarker(origin), ...pins] : pins;
 }

@@ -10,7 +10,8 @@ import { createCircleStyle, createStylesHook, MIN_TOUCH_SIZE, SPACING } from '..
 interface RankPickerProps {
   results: RankedResult[];
   selectedResult: RankedResult | null;
-  onResultPress: (result: RankedResult) => void;
+  /** Receives null when the selected number is pressed again. */
+  onSelect: (result: RankedResult | null) => void;
 }
 
 interface MapControlsProps extends RankPickerProps {
@@ -34,7 +35,7 @@ export function MapControls({ onRecenterPress, ...pickerProps }: MapControlsProp
 }
 
 /** Selects a pin that another one covers, and any pin for a screen reader. */
-function RankPicker({ results, selectedResult, onResultPress }: RankPickerProps) {
+function RankPicker({ results, selectedResult, onSelect }: RankPickerProps) {
   const styles = useStyles();
   return (
     <View style={styles.picker}>
@@ -46,7 +47,7 @@ function RankPicker({ results, selectedResult, onResultPress }: RankPickerProps)
             key={result.rank}
             accessibilityLabel={`Result ${result.rank}, ${result.place.name}`}
             aria-expanded={isSelected}
-            onPress={() => onResultPress(result)}
+            onPress={() => onSelect(isSelected ? null : result)}
             style={styles.touchArea}
           >
             <View style={[styles.rank, isSelected && styles.selectedRank]}>

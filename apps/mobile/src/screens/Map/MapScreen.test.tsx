@@ -85,6 +85,14 @@ describe('the sheet of a pin', () => {
     expect(queryGoButton()).not.toBeOnTheScreen();
   });
 
+  test('closes on a tap on its selected number', async () => {
+    await renderMapWithSheet();
+
+    await pressControl(/^Result 1/);
+
+    expect(queryGoButton()).not.toBeOnTheScreen();
+  });
+
   test('closes when a new search replaces the pins', async () => {
     const { services } = await renderMapWithSheet();
 

@@ -34,7 +34,7 @@ export function MapScreen() {
   const [pressedResult, setPressedResult] = useState<RankedResult | null>(null);
   const results = session.status === 'results' ? session.results : [];
   const selectedResult = results.find(result => result === pressedResult) ?? null;
-  const selection = { results, selectedResult, onResultPress: setPressedResult };
+  const markers = createMarkers({ origin, results, selectedResult, onSelect: setPressedResult });
   const closeSheet = () => setPressedResult(null);
 
   const hasStatus = session.status === 'empty' || session.status === 'error';
@@ -57,7 +57,7 @@ export function MapScreen() {
       {MapView && (
         <MapView
           ref={mapRef}
-          markers={createMarkers({ origin, ...selection })}
+          markers={markers}
           insets={{ top: headerHeight, right: 0, bottom: bottomInset, left: 0 }}
           colorScheme={colorScheme}
           isInteractive
@@ -78,7 +78,12 @@ export function MapScreen() {
         <View style={styles.mapArea}>
           {!MapView && <MapUnavailable hasResults={results.length > 0} />}
           {MapView && origin && hasControls && (
-            <MapControls {...selection} onRecenterPress={() => mapRef.current?.fitMarkers()} />
+            <MapControls
+              results={results}
+              selectedResult={selectedResult}
+              onSelect={setPressedResult}
+              onRecenterPress={() => mapRef.current?.fitMarkers()}
+            />
           )}
         </View>
         {hasStatus && <MapStatus outcome={session} onHeightChange={setStatusHeight} />}
