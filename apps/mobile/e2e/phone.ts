@@ -46,13 +46,13 @@ export class Phone {
 
   /** Taps the waveform and says `phrase`. Each of `answers` follows one spoken reply. */
   async sayPhrase(phrase: string, ...answers: string[]) {
-    await this.waitForSilence();
+    await this.waitUntilIdle();
     await this.setState({ queuedPhrases: [phrase, ...answers] });
     await this.pressButton('Search by voice');
   }
 
   /** Waits until the app is not searching, speaking or listening for an answer. */
-  waitForSilence() {
+  waitUntilIdle() {
     const activity = this.getButton(/^Stop (speaking|listening)$/).or(
       this.page.getByRole('heading', { name: 'Finding…' }),
     );

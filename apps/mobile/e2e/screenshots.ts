@@ -207,7 +207,8 @@ test.describe('after first launch', () => {
     await phone.pressButton('Clear history');
     await captureScreen('settings-clear-history', 'Clear history?');
     await phone.pressButton('Delete all');
-    await page.getByText('Version').scrollIntoViewIfNeeded();
     await captureScreen('settings-empty-history', 'No searches yet');
+    await page.getByText('Version').scrollIntoViewIfNeeded();
+    await captureScreen('settings-about', 'Version');
   });
 });

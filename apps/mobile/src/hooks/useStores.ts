@@ -31,6 +31,10 @@ export function useLocationState<Value>(selector: Selector<'location', Value>): 
   return useStore(useStores().location, selector);
 }
 
+export function useIsOnline(): boolean {
+  return useDeviceState(state => state.isOnline);
+}
+
 export function useHistoryEntries() {
   return useStore(useStores().history, state => state.entries);
 }

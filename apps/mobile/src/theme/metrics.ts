@@ -1,4 +1,4 @@
-export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20 };
 
 export const RADIUS = { small: 10, notice: 14, tile: 18, card: 20, sheet: 28, round: 999 };
 

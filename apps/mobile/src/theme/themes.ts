@@ -8,9 +8,9 @@ import {
   type ColorName,
 } from './colors';
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
-export interface Theme {
+interface Theme {
   colorScheme: ColorScheme;
   colors: Record<ColorName, string>;
   tileTints: string[];

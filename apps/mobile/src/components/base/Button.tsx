@@ -13,7 +13,7 @@ const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?
   destructive: { foreground: 'onFill', background: 'errorFill' },
 };
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   /** The default is `label`. */

@@ -67,7 +67,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     maxWidth: 318,
     justifyContent: 'center',
     gap: SPACING.xl,
-
     paddingBottom: '12%',
   },
   pageSummary: { alignItems: 'center', gap: SPACING.xl },

@@ -1,8 +1,8 @@
-import { useDeviceState } from '../../hooks/useStores';
+import { useIsOnline } from '../../hooks/useStores';
 import { Notice } from '../base/Notice';
 
 export function OfflineBanner() {
-  const isOnline = useDeviceState(state => state.isOnline);
+  const isOnline = useIsOnline();
   if (isOnline) {
     return null;
   }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useDeviceState, useStores } from '../../hooks/useStores';
+import { useIsOnline, useStores } from '../../hooks/useStores';
 import { MAX_TRANSCRIPT_LENGTH } from '../../search/interpretation';
 import { IconButton } from '../base/IconButton';
 import { faArrowRight } from '../base/icons';
@@ -13,7 +13,7 @@ interface RequestFieldProps extends Pick<TextFieldProps, 'autoFocus' | 'icon' | 
 /** Takes a typed request in place of a spoken one. */
 export function RequestField({ onSubmit, ...fieldProps }: RequestFieldProps) {
   const { submitText } = useStores().session;
-  const isOnline = useDeviceState(state => state.isOnline);
+  const isOnline = useIsOnline();
   const [text, setText] = useState('');
   const canSubmit = isOnline && text.trim() !== '';
 

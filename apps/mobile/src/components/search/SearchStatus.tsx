@@ -6,7 +6,7 @@ import pushpin from '@iconify-icons/noto/round-pushpin';
 import antenna from '@iconify-icons/noto/satellite-antenna';
 import microphone from '@iconify-icons/noto/studio-microphone';
 import { useDisplayFormat } from '../../hooks/useDisplayFormat';
-import { useDeviceState, useStores } from '../../hooks/useStores';
+import { useIsOnline, useStores } from '../../hooks/useStores';
 import { describeEmptySearch, describeError } from '../../search/messages';
 import type { EmptyOutcome, ErrorOutcome, SearchErrorKind } from '../../search/types';
 import { Button } from '../base/Button';
@@ -46,7 +46,7 @@ export function SearchStatus({ outcome, layout }: StatusProps<EmptyOutcome | Err
 
 function EmptyStatus({ outcome, layout }: StatusProps<EmptyOutcome>) {
   const { session, location } = useStores();
-  const isOnline = useDeviceState(state => state.isOnline);
+  const isOnline = useIsOnline();
   const { title, message, canWiden, cities } = describeEmptySearch(outcome, useDisplayFormat());
   const hasCities = cities.length > 0;
   return (
@@ -71,7 +71,7 @@ function EmptyStatus({ outcome, layout }: StatusProps<EmptyOutcome>) {
 
 function ErrorStatus({ outcome: { errorKind }, layout }: StatusProps<ErrorOutcome>) {
   const { retrySearch } = useStores().session;
-  const isOnline = useDeviceState(state => state.isOnline);
+  const isOnline = useIsOnline();
   const { title, message, action } = describeError(errorKind);
   const needsLocation = action === 'choose_location' || errorKind === 'location_unavailable';
   return (

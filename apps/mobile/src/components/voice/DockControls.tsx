@@ -1,6 +1,6 @@
 import { StyleSheet, View, type TextProps } from 'react-native';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { useDeviceState, useSessionState, useStores } from '../../hooks/useStores';
+import { useDeviceState, useIsOnline, useSessionState, useStores } from '../../hooks/useStores';
 import { selectVoiceAvailability } from '../../stores/deviceStore';
 import type { VoiceInputSession } from '../../stores/sessionTypes';
 import { COMPACT_FONT_SCALE, SPACING, type ColorName } from '../../theme';
@@ -23,7 +23,7 @@ interface DockControlsProps {
 
 /** The content of the dock while the user is not typing. */
 export function DockControls({ voiceInput, onKeyboardPress }: DockControlsProps) {
-  const isOnline = useDeviceState(state => state.isOnline);
+  const isOnline = useIsOnline();
   const isVoiceAvailable = useDeviceState(selectVoiceAvailability) === 'available';
 
   if (!isVoiceAvailable) {
@@ -54,7 +54,7 @@ function DockStatus({ voiceInput, onKeyboardPress }: DockControlsProps) {
   const { cancelListening, stopSpeaking } = useStores().session;
   const hint = useVoiceHint();
   const isSpeaking = useSessionState(state => state.isSpeaking);
-  const isOnline = useDeviceState(state => state.isOnline);
+  const isOnline = useIsOnline();
 
   // The keys keep a touch that starts on one button from ending on its replacement.
   if (voiceInput) {

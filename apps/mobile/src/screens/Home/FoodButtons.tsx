@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/base/Touchable';
 import { FoodDisc } from '../../components/place/FoodDisc';
 import { Orbit } from '../../components/voice/Orbit';
-import { useDeviceState, useStores } from '../../hooks/useStores';
+import { useIsOnline, useStores } from '../../hooks/useStores';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 
 /** Clockwise from the top right of the orbit. */
@@ -34,7 +34,7 @@ export function FoodRow() {
 
 function FoodButton({ food, size }: { food: string; size: number }) {
   const { submitText } = useStores().session;
-  const isOnline = useDeviceState(state => state.isOnline);
+  const isOnline = useIsOnline();
   return (
     <Touchable
       accessibilityLabel={`Search for ${food}`}

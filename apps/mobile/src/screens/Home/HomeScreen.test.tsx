@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildHistoryEntry } from '../../../test/builders';
 import { advanceApp, pressControl, renderApp, typeText } from '../../../test/renderApp';
 
-const SUGGESTION_WAIT_MS = 300;
+const SUGGESTION_DEBOUNCE_MS = 300;
 
 test('shows the transcript while listening', async () => {
   const { transcriber } = await renderApp();
@@ -41,6 +41,16 @@ test('searches for a typed request', async () => {
   await pressControl('Search');
 
   expect(screen.getByRole('button', { name: 'Go to Ramen Ten' })).toBeOnTheScreen();
+});
+
+test('shows the waveform again after a food button replaces a typed request', async () => {
+  await renderApp();
+  await pressControl('Type a request');
+  await pressControl('Search for ramen');
+
+  await pressControl('Back');
+
+  expect(screen.getByRole('button', { name: 'Search by voice' })).toBeOnTheScreen();
 });
 
 test('does not submit a blank request', async () => {
@@ -98,7 +108,7 @@ describe('the location field', () => {
     await renderApp();
     await pressControl('Near you');
     await typeText('Location', text);
-    await advanceApp(SUGGESTION_WAIT_MS);
+    await advanceApp(SUGGESTION_DEBOUNCE_MS);
   }
 
   test('moves the origin to a chosen suggestion', async () => {

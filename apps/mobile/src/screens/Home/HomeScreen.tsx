@@ -6,7 +6,7 @@ import { OfflineBanner } from '../../components/search/OfflineBanner';
 import { PermissionNotice } from '../../components/search/PermissionNotice';
 import { RequestField } from '../../components/search/RequestField';
 import { GlowBackground } from '../../components/voice/GlowBackground';
-import { useDeviceState } from '../../hooks/useStores';
+import { useDeviceState, useIsOnline } from '../../hooks/useStores';
 import { useVoiceInput } from '../../hooks/useVoiceInput';
 import { selectVoiceAvailability } from '../../stores/deviceStore';
 import { FoodRow } from './FoodButtons';
@@ -20,7 +20,7 @@ import { VoicePanel } from './VoicePanel';
 export function HomeScreen() {
   const voiceInput = useVoiceInput();
   const voiceAvailability = useDeviceState(selectVoiceAvailability);
-  const isOnline = useDeviceState(state => state.isOnline);
+  const isOnline = useIsOnline();
   const isListening = voiceInput !== null;
   const fields = useHomeFields(isListening);
   const { request, location } = fields;

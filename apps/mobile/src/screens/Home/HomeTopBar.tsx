@@ -2,7 +2,7 @@ import { IconButton } from '../../components/base/IconButton';
 import { faKeyboard, faXmark } from '../../components/base/icons';
 import { TopBar } from '../../components/base/TopBar';
 import { SearchTopBar } from '../../components/search/SearchTopBar';
-import { useDeviceState, useStores } from '../../hooks/useStores';
+import { useIsOnline, useStores } from '../../hooks/useStores';
 import type { HomeFields } from './useHomeFields';
 
 interface HomeTopBarProps {
@@ -35,7 +35,7 @@ export function HomeTopBar({ fields, isListening }: HomeTopBarProps) {
 }
 
 function TypingButton({ fields }: { fields: HomeFields }) {
-  const isOnline = useDeviceState(state => state.isOnline);
+  const isOnline = useIsOnline();
   if (fields.isTyping) {
     return (
       <IconButton accessibilityLabel="Cancel typing" icon={faXmark} onPress={fields.cancelTyping} />

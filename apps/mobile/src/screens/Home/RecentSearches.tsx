@@ -3,7 +3,7 @@ import { AppText } from '../../components/base/AppText';
 import { Illustration } from '../../components/base/Illustration';
 import { Touchable } from '../../components/base/Touchable';
 import { getIntentIllustration } from '../../components/place/foodIllustrations';
-import { useDeviceState, useHistoryEntries, useStores } from '../../hooks/useStores';
+import { useHistoryEntries, useIsOnline, useStores } from '../../hooks/useStores';
 import { parseEntryIntent } from '../../stores/historyStore';
 import { createStylesHook, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme';
 
@@ -13,7 +13,7 @@ export function RecentSearches() {
   const styles = useStyles();
   const { rerunHistoryEntry } = useStores().session;
   const entries = useHistoryEntries().slice(0, CHIP_COUNT);
-  const isOnline = useDeviceState(state => state.isOnline);
+  const isOnline = useIsOnline();
   if (entries.length === 0) {
     return null;
   }

@@ -5,7 +5,7 @@ import { AppText } from '../../components/base/AppText';
 import { TextButton } from '../../components/base/TextButton';
 import type { WaveformMode } from '../../components/voice/Waveform';
 import { getWaveformMode, WaveformButton } from '../../components/voice/WaveformButton';
-import { useDeviceState, useSessionState, useStores } from '../../hooks/useStores';
+import { useIsOnline, useSessionState, useStores } from '../../hooks/useStores';
 import { describeError } from '../../search/messages';
 import { createCircleStyle, MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { FoodOrbit } from './FoodButtons';
@@ -20,7 +20,7 @@ const SURROUNDING_HEIGHT = 490;
 
 /** The large waveform, the food buttons around it, and a hint below. */
 export function VoicePanel({ isListening }: { isListening: boolean }) {
-  const isOnline = useDeviceState(state => state.isOnline);
+  const isOnline = useIsOnline();
   const mode = getWaveformMode(isListening, isOnline);
 
   const frame = useSafeAreaFrame();

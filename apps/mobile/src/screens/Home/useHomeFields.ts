@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useBackButton } from '../../hooks/useBackButton';
-import { useDeviceState, useSettings, useStores } from '../../hooks/useStores';
+import { useDeviceState, useSessionState, useSettings, useStores } from '../../hooks/useStores';
 import { selectVoiceAvailability } from '../../stores/deviceStore';
+import { isPendingSession } from '../../stores/sessionTypes';
 
 /** `opened` by the user, or `required` because the input that it replaces is unavailable. */
 type FieldStatus = 'hidden' | 'opened' | 'required';
@@ -21,6 +22,7 @@ export function useHomeFields(isListening: boolean) {
   const isVoiceAvailable = useDeviceState(selectVoiceAvailability) === 'available';
   const isLocationDenied = useDeviceState(state => state.permissions.location === 'denied');
   const hasTypedLocation = useSettings(settings => settings.typedLocation !== null);
+  const isSearching = useSessionState(state => isPendingSession(state.session));
 
   const request = useField(!isVoiceAvailable, isListening);
   const location = useField(isLocationDenied && !hasTypedLocation, isListening);
@@ -30,6 +32,14 @@ export function useHomeFields(isListening: boolean) {
     request.close();
     location.close();
   }
+
+  // A food button or a history chip can start a search while a field is open.
+  const handleSearchStart = useEffectEvent(closeFields);
+  useEffect(() => {
+    if (isSearching) {
+      handleSearchStart();
+    }
+  }, [isSearching]);
 
   function cancelTyping(): void {
     if (location.status === 'opened') {

@@ -3,7 +3,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Button } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
 import { ResultSummary } from '../../components/place/ResultSummary';
-import { useDeviceState, useStores } from '../../hooks/useStores';
+import { useIsOnline, useStores } from '../../hooks/useStores';
 import { canWidenSearch } from '../../search/radius';
 import { RESULT_COUNT } from '../../search/ranking';
 import type { ResultsOutcome } from '../../search/types';
@@ -31,7 +31,7 @@ export function ResultList({ outcome }: { outcome: ResultsOutcome }) {
 
 function MoreResultsButton({ outcome }: { outcome: ResultsOutcome }) {
   const { showMoreResults, widenSearch } = useStores().session;
-  const isOnline = useDeviceState(state => state.isOnline);
+  const isOnline = useIsOnline();
   const buttonProps = { variant: 'plain', size: 'small', style: styles.button } as const;
 
   if (outcome.remainingCandidates.length > 0) {
@@ -46,5 +46,5 @@ function MoreResultsButton({ outcome }: { outcome: ResultsOutcome }) {
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'center', marginVertical: -SPACING.sm },
+  button: { alignSelf: 'center', marginVertical: -SPACING.md },
 });

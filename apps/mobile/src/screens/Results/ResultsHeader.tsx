@@ -38,5 +38,5 @@ function Transcript({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.xs, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xs },
+  header: { gap: SPACING.xxs, paddingHorizontal: SPACING.xs },
 });
