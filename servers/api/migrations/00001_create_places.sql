@@ -17,17 +17,18 @@ CREATE TABLE places (
     open_late_minutes int4multirange,
     amenities         text[] NOT NULL,
     absent_amenities  text[] NOT NULL,
-    cell_ids          integer[] NOT NULL,
     search_terms      text[] COLLATE "C" NOT NULL,
     name_terms        text[] COLLATE "C" NOT NULL,
+    cell_ids          integer[] NOT NULL,
     id                text COLLATE "C" PRIMARY KEY,
     name              text NOT NULL,
     address           text NOT NULL,
     review_count      integer,
     types             text[] NOT NULL,
     dietary           text[] NOT NULL,
-    -- The start and end minute of each opening interval, alternating.
-    schedule          smallint[] NOT NULL,
+    -- The start and end minute of each opening interval, as big-endian 16-bit integers. The driver
+    -- would receive an array as text, which is slow to format and to parse.
+    schedule          bytea NOT NULL,
     phone             text,
     website           text,
     attribution       text NOT NULL

@@ -12,7 +12,7 @@ import (
 
 // sampleCondition selects 150 rows on each side of the origin on the Z-order curve. Most of them are
 // near the origin, and their count does not depend on how dense the area is. It selects no row when
-// the search area has at most 600, because reading those is faster than sampling them first.
+// the key range of the search area has at most 600, which are faster to read than to sample first.
 const sampleCondition = `
 	EXISTS (SELECT FROM places WHERE spatial_key BETWEEN @firstKey AND @lastKey ORDER BY spatial_key OFFSET 600)
 	AND spatial_key >= (

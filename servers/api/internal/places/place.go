@@ -2,6 +2,9 @@
 package places
 
 import (
+	"encoding/binary"
+	"slices"
+
 	"github.com/jackc/pgx/v5/pgtype"
 
 	"saybite/internal/api"
@@ -9,6 +12,9 @@ import (
 	"saybite/internal/hours"
 	"saybite/internal/taxonomy"
 )
+
+// bytesPerInterval is the size of one opening interval in the schedule column.
+const bytesPerInterval = 4
 
 // Place is one restaurant as its datasets describe it. ID, Name, the position and TimeZone are
 // required; any other field is unknown when it is empty.
@@ -77,18 +83,21 @@ func encodeOptionalText(text string) pgtype.Text {
 	return pgtype.Text{String: text, Valid: text != ""}
 }
 
-func encodeSchedule(schedule hours.Schedule) []int32 {
-	minutes := make([]int32, 0, 2*len(schedule))
+func encodeSchedule(schedule hours.Schedule) []byte {
+	encoded := make([]byte, 0, bytesPerInterval*len(schedule))
 	for _, interval := range schedule {
-		minutes = append(minutes, int32(interval.Start), int32(interval.End))
+		encoded = binary.BigEndian.AppendUint16(encoded, uint16(interval.Start))
+		encoded = binary.BigEndian.AppendUint16(encoded, uint16(interval.End))
 	}
-	return minutes
+	return encoded
 }
 
-func decodeSchedule(minutes []int32) hours.Schedule {
-	schedule := make(hours.Schedule, len(minutes)/2)
-	for index := range schedule {
-		schedule[index] = hours.Interval{Start: int(minutes[2*index]), End: int(minutes[2*index+1])}
+// DecodeSchedule decodes a value of the schedule column.
+func DecodeSchedule(encoded []byte) hours.Schedule {
+	schedule := make(hours.Schedule, 0, len(encoded)/bytesPerInterval)
+	for interval := range slices.Chunk(encoded, bytesPerInterval) {
+		start, end := binary.BigEndian.Uint16(interval[:2]), binary.BigEndian.Uint16(interval[2:])
+		schedule = append(schedule, hours.Interval{Start: int(start), End: int(end)})
 	}
 	return schedule
 }

@@ -58,8 +58,8 @@ func queryBestRows(db *gorm.DB, request request, attempt attempt, indexCondition
 	if len(rows) > 0 && rows[0].isPreferred {
 		rows = slices.DeleteFunc(rows, func(row *resultRow) bool { return !row.isPreferred })
 	}
-	for index := range rows {
-		rows[index].UnmetCriteria = decodeUnmetBits(rows[index].unmetBits, criteria)
+	for _, row := range rows {
+		row.UnmetCriteria = decodeUnmetBits(row.unmetBits, criteria)
 	}
 	return rows, err
 }

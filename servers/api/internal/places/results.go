@@ -17,7 +17,7 @@ type resultRow struct {
 	types       pq.StringArray
 	dietary     pq.StringArray
 	amenities   pq.StringArray
-	schedule    pq.Int32Array
+	schedule    []byte
 	isPreferred bool
 	unmetBits   int
 }
@@ -32,7 +32,7 @@ func convertRows(rows []*resultRow, request request, timeZones *timeZoneCache) (
 		if index == 0 {
 			timeZones.setExpectedLocation(geo.Point{Lat: row.Lat, Lng: row.Lng}, location)
 		}
-		schedule := decodeSchedule(row.schedule)
+		schedule := DecodeSchedule(row.schedule)
 		status := schedule.GetStatus(request.now, location)
 
 		place := row.Place
