@@ -7,6 +7,7 @@ import (
 	"context"
 	"fmt"
 	"io"
+	"log"
 	"log/slog"
 	"os"
 
@@ -16,6 +17,8 @@ import (
 )
 
 func main() {
+	// Standard error is for start-up failures, the only output that Playwright prints.
+	log.SetOutput(os.Stdout)
 	settings, err := config.LoadServer()
 	if err == nil {
 		err = runServer(server.NewSignalContext(), settings, slog.Default(), os.Stdout)
@@ -43,5 +46,6 @@ func runServer(ctx context.Context, settings config.Server, logger *slog.Logger,
 	if err := loadSampleDataset(ctx, db, logger); err != nil {
 		return fmt.Errorf("load the sample dataset: %w", err)
 	}
+	fmt.Fprintf(output, "The API and its reference: http://localhost:%d/docs\n", settings.Port)
 	return runWithStandIns(ctx, server.Options{Settings: settings, DB: db, Logger: logger}, output)
 }
