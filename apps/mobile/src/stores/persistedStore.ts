@@ -76,7 +76,7 @@ export function createPersistedStore<State extends object>(
   };
 }
 
-const documentSchema = v.pipe(
+const envelopeSchema = v.pipe(
   v.string(),
   v.parseJson(),
   v.object({ version: v.number(), state: v.unknown() }),
@@ -85,9 +85,9 @@ const documentSchema = v.pipe(
 async function readStoredState<State>(options: PersistenceOptions<State>) {
   const { storage, key, version, schema, defaultState } = options;
   const text = await storage.getItem(key);
-  const document = v.safeParse(documentSchema, text);
-  const state = v.safeParse(schema, document.success ? document.output.state : undefined);
-  const isNewerVersion = document.success && document.output.version > version;
+  const envelope = v.safeParse(envelopeSchema, text);
+  const state = v.safeParse(schema, envelope.success ? envelope.output.state : undefined);
+  const isNewerVersion = envelope.success && envelope.output.version > version;
   if (text !== null && !state.success && !isNewerVersion) {
     await storage.setItem(getBackupKey(key), text);
   }

@@ -37,19 +37,19 @@ var markers = []string{markedWord, markedLat, markedLng, markedClientIP, markedF
 // privacyServer has restaurants, a rate limiter, a trusted proxy and a model that always fails.
 type privacyServer struct {
 	testServer
-	libraryLog *testlog.Recorder
+	dependencyLog *testlog.Recorder
 }
 
 func newPrivacyServer(t *testing.T) privacyServer {
 	t.Helper()
-	libraryLog := recordLibraryLogs(t)
+	dependencyLog := recordLibraryLogs(t)
 	server := newTestServer(t, config.Server{
 		RateLimitPerMinute: 1000,
 		TrustedProxies:     []string{markedClientIP},
 		Model:              config.Model{BaseURL: startEchoingModelServer(t) + "/v1", Name: "echo"},
 	})
 	server.importRestaurants(t)
-	return privacyServer{testServer: server, libraryLog: libraryLog}
+	return privacyServer{testServer: server, dependencyLog: dependencyLog}
 }
 
 func (s privacyServer) sendMarkedRequest(t *testing.T, request *http.Request, expectedStatus int) {
@@ -60,7 +60,7 @@ func (s privacyServer) sendMarkedRequest(t *testing.T, request *http.Request, ex
 
 func (s privacyServer) assertNoMarkerInLogsOrTables(t *testing.T) {
 	t.Helper()
-	retainedText := s.log.String() + s.libraryLog.String() + dumpTables(t, testdb.OpenDatabase(t, s.proxy.URL))
+	retainedText := s.log.String() + s.dependencyLog.String() + dumpTables(t, testdb.OpenDatabase(t, s.proxy.URL))
 	require.Contains(t, retainedText, "Kettle Ramen")
 	for _, marker := range markers {
 		assert.NotContains(t, retainedText, marker)
