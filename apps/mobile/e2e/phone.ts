@@ -8,7 +8,7 @@ declare const previewStore: typeof store;
 const DEFAULT_TIME = '2027-01-15T19:00:00-05:00';
 
 /** Drives the simulated phone of the browser preview. */
-export class Phone {
+class Phone {
   constructor(private readonly page: Page) {}
 
   /** Opens a fresh installation on its first screen. */

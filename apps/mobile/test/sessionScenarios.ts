@@ -42,6 +42,7 @@ const ACTIONS = {
   emitResult: (app, transcript) =>
     app.services.transcriber.emitResult({ status: 'completed', transcript }),
   emitFailure: app => app.services.transcriber.emitResult({ status: 'failed' }),
+  receiveCall: app => app.services.transcriber.emitResult({ status: 'interrupted' }),
   openLink: app => app.services.deepLinks.emitUrl('saybite://listen'),
   enterBackground: app => app.services.lifecycle.setActive(false),
   enterForeground: app => app.services.lifecycle.setActive(true),

@@ -85,6 +85,10 @@ function startRecording(transcriber: Transcriber, { onPartial, onStop }: Recordi
   }
 
   function handleResult(result: Utterance) {
+    if (result.status === 'interrupted') {
+      finish(result);
+      return;
+    }
     const finalTranscript = result.status === 'completed' ? result.transcript.trim() : '';
     const transcript = finalTranscript || partialTranscript;
     const isCompleted = transcript !== '' || result.status === 'completed';

@@ -5,7 +5,8 @@ import type { MapViewProps } from './mapTypes';
 
 export type Unsubscribe = () => void;
 
-export type TranscriptionFailure = 'permission_denied' | 'unavailable' | 'failed';
+/** `interrupted` means that a call has taken over the audio. */
+export type TranscriptionFailure = 'permission_denied' | 'unavailable' | 'interrupted' | 'failed';
 
 /** The end of an utterance. `transcript` is empty when the recognizer heard no speech. */
 export type TranscriptionResult =

@@ -82,6 +82,12 @@ describe('while listening', () => {
     ]);
   });
 
+  it('reports a call as an interruption', () => {
+    emitError({ code: 'interrupted' });
+
+    expect(onResult.mock.calls).toEqual([[{ status: 'interrupted' }]]);
+  });
+
   it('ignores an error that follows the result', () => {
     emitFinalHypothesis('ramen');
     emitError({ code: '7', message: '7/No match' });

@@ -7,6 +7,9 @@ type RecognizerErrorKind = TranscriptionFailure | 'no_speech';
 /** Android also reports this for a `stop` that arrives while it is already preparing the result. */
 export const ANDROID_ERROR_CLIENT = '5';
 
+/** The patch in `patches/` sends this code on both platforms. */
+const ERROR_INTERRUPTED = 'interrupted';
+
 /** The keys are constants of android.speech.SpeechRecognizer. */
 const ANDROID_ERROR_KINDS: Record<string, RecognizerErrorKind> = {
   6: 'no_speech', // ERROR_SPEECH_TIMEOUT
@@ -28,6 +31,9 @@ const IOS_ERROR_KINDS: { pattern: RegExp; kind: RecognizerErrorKind }[] = [
 
 export function classifyRecognizerError({ error }: SpeechErrorEvent): RecognizerErrorKind {
   const { code = '', message = '' } = error ?? {};
+  if (code === ERROR_INTERRUPTED) {
+    return 'interrupted';
+  }
   const kind =
     Platform.OS === 'ios'
       ? IOS_ERROR_KINDS.find(({ pattern }) => pattern.test(message))?.kind

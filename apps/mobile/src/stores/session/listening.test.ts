@@ -115,6 +115,18 @@ describe('listening ends', () => {
     expect(app.getSession().status).toBe('results');
   });
 
+  test('without a search or a reply when a call interrupts', async () => {
+    const app = await startListening();
+    await app.sayWords('ramen', 0);
+
+    app.transcriber.emitResult({ status: 'interrupted' });
+    await advanceTime(20_000);
+
+    expect(app.transcriber.isAcquired()).toBe(false);
+    expect(app.services.api.interpretTranscript).not.toHaveBeenCalled();
+    expect(app.services.speechSynthesizer.speakText).not.toHaveBeenCalled();
+  });
+
   test('without a search when the app leaves the foreground', async () => {
     const app = await startListening();
     await app.sayWords('ramen', 0);

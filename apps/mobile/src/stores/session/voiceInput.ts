@@ -81,8 +81,10 @@ function getSessionBeforeListening(turn: Turn): SettledSession {
   return getSessionRequest(session) === null ? { status: 'idle' } : session;
 }
 
-async function showRecognitionFailure(turn: Turn, { status }: Utterance): Promise<Reply> {
+async function showRecognitionFailure(turn: Turn, { status }: Utterance): Promise<Reply | null> {
   switch (status) {
+    case 'interrupted':
+      return null;
     case 'completed':
       return showVoiceError(turn, 'no_speech');
     case 'timeout':
