@@ -86,16 +86,29 @@ func listUnknownStems(subject *span) []string {
 // dishPrepositions introduce a modifier after a food, as in "tacos al carbon".
 var dishPrepositions = []string{"al", "alla", "alle", "au", "aux", "con", "de", "di", "en"}
 
+// styleSuffixes end the adjectives that Romance languages put after a food, as in "pizza napoletana".
+var styleSuffixes = []string{"ana", "ano", "ese", "esca", "osa", "aise", "oise"}
+
+// startsDishStyle reports whether s, which follows a food, begins to say how that food is made.
+func startsDishStyle(s *span) bool {
+	if slices.ContainsFunc(dishPrepositions, s.isWord) {
+		return true
+	}
+	return s.hasTag(tagUnknown) && slices.ContainsFunc(styleSuffixes, func(suffix string) bool {
+		return strings.HasSuffix(s.words[0].Normalized, suffix)
+	})
+}
+
 // isNameOnly is false when the unknown words may describe a known food: they precede it
-// or follow one of dishPrepositions, and are not spelled as a name.
+// or name its style, and are not spelled as a name.
 func isNameOnly(subject *span) bool {
 	parts := subject.parts
 	foodIndex := parts.findIndex(tagCategory)
 	if foodIndex < 0 {
 		return true
 	}
-	hasPreposition := parts[foodIndex].category.IsMenuItem() && slices.ContainsFunc(dishPrepositions, parts.get(foodIndex+1).isWord)
-	if parts[len(parts)-1].hasTag(tagUnknown) && !hasPreposition {
+	hasDishStyle := parts[foodIndex].category.IsMenuItem() && startsDishStyle(parts.get(foodIndex+1))
+	if parts[len(parts)-1].hasTag(tagUnknown) && !hasDishStyle {
 		return true
 	}
 	return parts.containsTag(tagUnknown) &&

@@ -104,3 +104,14 @@ func TestRawTranscriptDoesNotRequireAnExcludedFood(t *testing.T) {
 	assert.Empty(t, subject.Requirements)
 	assert.Equal(t, terms{"bagels"}, subject.ExcludedTerms)
 }
+
+func TestStyleAdjectiveAfterAFoodIsNotAName(t *testing.T) {
+	for text, expected := range map[string]bool{
+		"pizza napoletana": false,
+		"pasta genovese":   false,
+		"Pizza Milano":     true,
+		"pizza rocket":     true,
+	} {
+		assert.Equal(t, expected, interpreter.ExtractSubject(text).IsName, text)
+	}
+}
