@@ -7,6 +7,9 @@ declare const previewStore: typeof store;
 /** A Friday evening in New York. The page and the server both take it as the current time. */
 const DEFAULT_TIME = '2027-01-15T19:00:00-05:00';
 
+/** Covers several utterances with their silences and spoken replies. */
+const CONVERSATION_TIMEOUT_MS = 90_000;
+
 /** Drives the simulated phone of the browser preview. */
 class Phone {
   constructor(private readonly page: Page) {}
@@ -89,8 +92,9 @@ class Phone {
   }
 
   async waitForOpenedUrl() {
-    await expect.poll(async () => (await this.getState()).openedUrls).toHaveLength(1);
-    return (await this.getState()).openedUrls[0];
+    const getOpenedUrls = async () => (await this.getState()).openedUrls;
+    await expect.poll(getOpenedUrls, { timeout: CONVERSATION_TIMEOUT_MS }).toHaveLength(1);
+    return (await getOpenedUrls())[0];
   }
 }
 
