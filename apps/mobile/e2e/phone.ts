@@ -5,7 +5,7 @@ import type { PreviewState, previewStore as store } from '../dev/previewStore';
 declare const previewStore: typeof store;
 
 /** A Friday evening in New York. The page and the server both take it as the current time. */
-const DEFAULT_TIME = '2027-01-15T19:00:00-05:00';
+const CURRENT_TIME = '2027-01-15T19:00:00-05:00';
 
 /** Covers several utterances with their silences and spoken replies. */
 const CONVERSATION_TIMEOUT_MS = 90_000;
@@ -15,11 +15,11 @@ class Phone {
   constructor(private readonly page: Page) {}
 
   /** Opens a fresh installation on its first screen. */
-  async installApp({ state = {} as Partial<PreviewState>, time = DEFAULT_TIME, path = '/' } = {}) {
-    await this.page.clock.setSystemTime(time);
+  async installApp({ state = {} as Partial<PreviewState>, path = '/' } = {}) {
+    await this.page.clock.setSystemTime(CURRENT_TIME);
     await this.page.route('**/places?*', route => {
       const url = new URL(route.request().url());
-      url.searchParams.set('evaluationTime', time);
+      url.searchParams.set('evaluationTime', CURRENT_TIME);
       return route.continue({ url: url.href });
     });
     await this.page.goto(path);
@@ -47,10 +47,10 @@ class Phone {
     return this.page.getByRole('tab', { name }).click();
   }
 
-  /** Taps the waveform and says `phrase`. Each of `answers` follows one spoken reply. */
-  async sayPhrase(phrase: string, ...answers: string[]) {
+  /** Taps the waveform and says `phrase`. */
+  async sayPhrase(phrase: string) {
     await this.waitUntilIdle();
-    await this.setState({ queuedPhrases: [phrase, ...answers] });
+    await this.setState({ queuedPhrases: [phrase] });
     await this.pressButton('Search by voice');
   }
 
