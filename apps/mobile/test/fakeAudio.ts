@@ -1,5 +1,5 @@
+import { createEmitter } from '../src/services/emitter';
 import type { SpeechSynthesizer, Transcriber, TranscriptionResult } from '../src/services/types';
-import { createEmitter } from './emitter';
 
 /** The duration of every text that the fake synthesizer speaks. */
 export const SPEECH_DURATION_MS = 10_000;

@@ -1,11 +1,11 @@
 import { NEW_YORK } from '../dev/fixedPlaces';
 import { createFixedPlacesApi } from '../dev/fixedPlacesApi';
 import type { ApiClient, Coordinates, Place } from '../src/services/apiTypes';
+import { createEmitter } from '../src/services/emitter';
 import type { PermissionName, PermissionStatus, Services } from '../src/services/types';
 import { HISTORY_KEY, type HistoryEntry } from '../src/stores/historyStore';
 import { SETTINGS_KEY, type Settings } from '../src/stores/settingsStore';
 import { interpretByKeyword } from './cannedInterpreter';
-import { createEmitter } from './emitter';
 import { createFakeSynthesizer, createFakeTranscriber } from './fakeAudio';
 import { FakeMapView } from './FakeMapView';
 

@@ -1,24 +1,15 @@
-import type { Transcriber, TranscriptionResult, Unsubscribe } from '../../src/services/types';
+import { createEmitter } from '../../src/services/emitter';
+import type { Transcriber, TranscriptionResult } from '../../src/services/types';
 
 const WORD_INTERVAL_MS = 280;
 const LEVEL_INTERVAL_MS = 70;
 const SILENCE_LEVEL = 0.04;
 
-type Listeners<Value> = Set<(value: Value) => void>;
-
-function addListener<Value>(
-  listeners: Listeners<Value>,
-  listener: (value: Value) => void,
-): Unsubscribe {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
 /** Returns a transcriber that hears the result of `takePhrase`, word by word, on every start. */
 export function createScriptedTranscriber(takePhrase: () => string): Transcriber {
-  const levelListeners: Listeners<number> = new Set();
-  const partialListeners: Listeners<string> = new Set();
-  const resultListeners: Listeners<TranscriptionResult> = new Set();
+  const levelEmitter = createEmitter<number>();
+  const partialEmitter = createEmitter<string>();
+  const resultEmitter = createEmitter<TranscriptionResult>();
   let timers: number[] = [];
   let remainingWords: string[] = [];
   let transcript = '';
@@ -27,13 +18,13 @@ export function createScriptedTranscriber(takePhrase: () => string): Transcriber
     const word = remainingWords.shift();
     if (word) {
       transcript = `${transcript} ${word}`.trim();
-      partialListeners.forEach(listener => listener(transcript));
+      partialEmitter.emit(transcript);
     }
   }
 
   function emitLevel(): void {
     const level = remainingWords.length > 0 ? 0.35 + Math.random() * 0.65 : SILENCE_LEVEL;
-    levelListeners.forEach(listener => listener(level));
+    levelEmitter.emit(level);
   }
 
   function clearTimers(): void {
@@ -51,13 +42,13 @@ export function createScriptedTranscriber(takePhrase: () => string): Transcriber
     },
     async stop() {
       clearTimers();
-      resultListeners.forEach(listener => listener({ status: 'completed', transcript }));
+      resultEmitter.emit({ status: 'completed', transcript });
     },
     async release() {
       clearTimers();
     },
-    onLevel: listener => addListener(levelListeners, listener),
-    onPartial: listener => addListener(partialListeners, listener),
-    onResult: listener => addListener(resultListeners, listener),
+    onLevel: levelEmitter.subscribe,
+    onPartial: partialEmitter.subscribe,
+    onResult: resultEmitter.subscribe,
   };
 }

@@ -4,15 +4,14 @@ import Voice, {
   type SpeechVolumeChangeEvent,
 } from '@react-native-voice/voice';
 import { Platform } from 'react-native';
-import type { Transcriber, TranscriptionResult, Unsubscribe } from '../types';
+import { createEmitter } from '../emitter';
+import type { Transcriber, TranscriptionResult } from '../types';
 import { getSpeechLanguage } from './deviceLocale';
 import { ANDROID_ERROR_CLIENT, classifyRecognizerError } from './recognizerErrors';
 import { extendScreenTimeout } from './screenTimeout';
 
 /** The volume of loud speech. The iOS scale goes up to 10, but 5 is already -12 dBFS. */
 const FULL_VOLUME = Platform.OS === 'ios' ? 5 : 10;
-
-type Listener<Value> = (value: Value) => void;
 
 interface Utterance {
   /** The latest hypothesis. */
@@ -22,12 +21,16 @@ interface Utterance {
 
 /** Adapts the system recognizer. The library is a singleton, so the app creates one instance. */
 export class VoiceTranscriber implements Transcriber {
-  private readonly levelListeners = new Set<Listener<number>>();
-  private readonly partialListeners = new Set<Listener<string>>();
-  private readonly resultListeners = new Set<Listener<TranscriptionResult>>();
+  private readonly levelEmitter = createEmitter<number>();
+  private readonly partialEmitter = createEmitter<string>();
+  private readonly resultEmitter = createEmitter<TranscriptionResult>();
   /** Null from the result or `release` until the next `start`. Events are dropped meanwhile. */
   private utterance: Utterance | null = null;
   private lastOperation: Promise<unknown> = Promise.resolve();
+
+  readonly onLevel = this.levelEmitter.subscribe;
+  readonly onPartial = this.partialEmitter.subscribe;
+  readonly onResult = this.resultEmitter.subscribe;
 
   start() {
     extendScreenTimeout();
@@ -55,18 +58,6 @@ export class VoiceTranscriber implements Transcriber {
   release() {
     this.utterance = null;
     return this.enqueueOperation(() => Voice.destroy());
-  }
-
-  onLevel(listener: Listener<number>) {
-    return addListener(this.levelListeners, listener);
-  }
-
-  onPartial(listener: Listener<string>) {
-    return addListener(this.partialListeners, listener);
-  }
-
-  onResult(listener: Listener<TranscriptionResult>) {
-    return addListener(this.resultListeners, listener);
   }
 
   /** Serializes native calls: a `destroy` that overtook a `start` would leave the microphone open. */
@@ -111,12 +102,12 @@ export class VoiceTranscriber implements Transcriber {
 
   private emitLevel({ value = 0 }: SpeechVolumeChangeEvent) {
     const level = Math.min(Math.max(value / FULL_VOLUME, 0), 1);
-    this.levelListeners.forEach(listener => listener(level));
+    this.levelEmitter.emit(level);
   }
 
   private emitPartial(utterance: Utterance, event: SpeechResultsEvent) {
     utterance.transcript = getBestHypothesis(event);
-    this.partialListeners.forEach(listener => listener(utterance.transcript));
+    this.partialEmitter.emit(utterance.transcript);
   }
 
   private emitTranscript(transcript: string) {
@@ -125,16 +116,8 @@ export class VoiceTranscriber implements Transcriber {
 
   private emitResult(result: TranscriptionResult) {
     this.utterance = null;
-    this.resultListeners.forEach(listener => listener(result));
+    this.resultEmitter.emit(result);
   }
-}
-
-function addListener<Value>(
-  listeners: Set<Listener<Value>>,
-  listener: Listener<Value>,
-): Unsubscribe {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
 }
 
 function getBestHypothesis({ value }: SpeechResultsEvent): string {
