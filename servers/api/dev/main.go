@@ -35,7 +35,7 @@ func runServer(ctx context.Context, settings config.Server, logger *slog.Logger,
 		settings.AllowedOrigins = []string{"*"}
 	}
 
-	db, err := openOrCreateDatabase(ctx, config.GetDatabaseURL())
+	db, err := database.OpenOrCreate(ctx, config.GetDatabaseURL())
 	if err != nil {
 		return err
 	}

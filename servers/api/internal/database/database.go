@@ -48,6 +48,17 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 	})
 }
 
+// OpenOrCreate is like Open, but first creates the database if it does not exist.
+func OpenOrCreate(ctx context.Context, databaseURL string) (*gorm.DB, error) {
+	if db, err := Open(ctx, databaseURL); !IsMissing(err) {
+		return db, err
+	}
+	if err := Create(ctx, databaseURL); err != nil {
+		return nil, err
+	}
+	return Open(ctx, databaseURL)
+}
+
 // Close closes every connection of db.
 func Close(db *gorm.DB) {
 	if pool, err := db.DB(); err == nil {

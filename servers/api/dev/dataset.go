@@ -9,22 +9,10 @@ import (
 	"gorm.io/gorm"
 
 	"saybite/dev/sample"
-	"saybite/internal/database"
 	"saybite/internal/importer"
 )
 
 const sampleAttribution = "Sample data. This restaurant is fictional."
-
-func openOrCreateDatabase(ctx context.Context, databaseURL string) (*gorm.DB, error) {
-	db, err := database.Open(ctx, databaseURL)
-	if !database.IsMissing(err) {
-		return db, err
-	}
-	if err := database.Create(ctx, databaseURL); err != nil {
-		return nil, err
-	}
-	return database.Open(ctx, databaseURL)
-}
 
 // loadSampleDataset replaces an earlier sample. The importer ignores it when there is real data.
 func loadSampleDataset(ctx context.Context, db *gorm.DB, logger *slog.Logger) error {
